@@ -1,0 +1,26 @@
+import type { ValidationCode } from '../../../domain/validation';
+
+export const validation = {
+  required: 'This is required',
+  tooLong: 'Use {{max, number}} characters or fewer',
+  invalidEmail: 'Enter an address like name@example.com',
+  invalidUrl: 'Enter a web address like https://example.com',
+  invalidPhone: 'Use 4 to 20 characters: digits, spaces and + - ( )',
+  invalidDate: 'Enter a valid date',
+  invalidNumber: 'Enter a number',
+  invalidCurrency: 'Use a currency code like USD',
+  ambiguousNumber: 'This could mean two numbers. Enter {{asInteger}} or {{asFraction}}',
+  tooManyDecimals: 'Use at most {{max, number}} decimal places',
+  tooManyDigits: 'Use at most {{max, number}} digits before the decimal mark',
+  negativeAmount: 'Enter an amount of 0 or more',
+  tagTooLong: 'Use {{max, number}} characters or fewer in each tag',
+  tooManyTags: 'Use at most {{max, number}} tags',
+  tooManyPhotos: 'Too many photos. The limit is {{max, number}}',
+  nameTaken: 'This name is already in use',
+  labelTaken: 'Another field already has this name',
+  choiceTaken: 'This choice is already in the list',
+  noChoices: 'Add at least one choice',
+  tooManyChoices: 'Use at most {{max, number}} choices',
+  reversedRange: 'The end of the range can’t come before its start',
+  integerOutOfRange: 'Enter a whole number from {{min, number}} to {{max, number}}',
+} satisfies Record<ValidationCode, string>;
