@@ -24,3 +24,18 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => itemLayout,
   };
 });
+
+// Metro bundles this entry point. The one that Jest resolves makes React warn about its JSX output.
+jest.mock('react-native-draggable-flatlist', () =>
+  jest.requireActual('react-native-draggable-flatlist/src'),
+);
+
+// Testing Library's role queries and matchers recognize only the iOS host component as a switch.
+jest.mock('react-native/Libraries/Components/Switch/AndroidSwitchNativeComponent', () => {
+  const { createElement } = jest.requireActual('react');
+  return {
+    __esModule: true,
+    default: (props: { on: boolean }) => createElement('RCTSwitch', { ...props, value: props.on }),
+    Commands: { setNativeValue: jest.fn() },
+  };
+});
