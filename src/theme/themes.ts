@@ -1,3 +1,4 @@
+import { getOpaqueTintColor, getReadableColor } from './colorFunctions';
 import {
   type Colors,
   darkColors,
@@ -11,11 +12,38 @@ import {
 
 const scales = { fonts, radii, sizes, spacing, typography };
 
-export type AppTheme = typeof scales & { isDark: boolean; colors: Colors };
+/** The semantic color of a badge or a banner. */
+export type TintTone = 'neutral' | 'accent' | 'warning' | 'danger' | 'success';
 
-export const lightTheme: AppTheme = { ...scales, isDark: false, colors: lightColors };
+interface Tint {
+  background: string;
+  text: string;
+}
 
-export const darkTheme: AppTheme = { ...scales, isDark: true, colors: darkColors };
+export type AppTheme = typeof scales & {
+  isDark: boolean;
+  colors: Colors;
+  tints: Record<TintTone, Tint>;
+};
+
+function createTheme(colors: Colors, isDark: boolean): AppTheme {
+  function createTint(color: string, background = getOpaqueTintColor(color, colors.surface)): Tint {
+    return { background, text: getReadableColor(color, background) };
+  }
+
+  const tints = {
+    neutral: createTint(colors.textSecondary, colors.fill),
+    accent: createTint(colors.accent),
+    warning: createTint(colors.warning),
+    danger: createTint(colors.danger),
+    success: createTint(colors.success),
+  };
+  return { ...scales, isDark, colors, tints };
+}
+
+export const lightTheme = createTheme(lightColors, false);
+
+export const darkTheme = createTheme(darkColors, true);
 
 const TONE_TOKENS = {
   primary: 'text',

@@ -6,6 +6,7 @@ export const lightColors = {
   /** The selected segment, which must stand out from `fill` in both schemes. */
   surfaceRaised: '#FFFFFF',
   fill: '#E6E6EC',
+  switchTrack: '#D4D4DB',
   separator: '#E1E1E5',
   text: '#111114',
   textSecondary: '#6B6B72',
@@ -25,6 +26,7 @@ export const darkColors: Colors = {
   surface: '#1C1C1E',
   surfaceRaised: '#4A4A4F',
   fill: '#2C2C2F',
+  switchTrack: '#4A4A4F',
   separator: '#333336',
   text: '#FFFFFF',
   textSecondary: '#9C9CA4',
@@ -40,7 +42,7 @@ export const darkColors: Colors = {
 export const fixedColors = {
   white: '#FFFFFF',
   black: '#000000',
-  scrim: 'rgba(0, 0, 0, 0.4)',
+  ripple: 'rgba(128, 128, 136, 0.2)',
   photoLabel: 'rgba(0, 0, 0, 0.6)',
 };
 
@@ -62,6 +64,11 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32
 export const radii = { sm: 8, md: 12, lg: 16, pill: 999 } as const;
 
 export const sizes = { touchTarget: 44, row: 50, fab: 56 } as const;
+
+export const shadows = {
+  control: { boxShadow: '0 1px 3px rgba(0, 0, 0, 0.16)' },
+  panel: { boxShadow: '0 8px 32px rgba(0, 0, 0, 0.16)' },
+} as const;
 
 // Each weight is a separate family: Android synthesizes a bold face when fontWeight is set.
 export const fonts = {

@@ -50,7 +50,7 @@ export const common = {
   moveDown: 'Move down',
   noResultsTitle: 'No results',
   noResultsMessage: 'Check the spelling or try another word.',
-  noOptions: 'There is nothing to choose from yet.',
+  noOptions: 'Nothing to choose from yet',
   errorTitle: 'Something went wrong',
   loadErrorTitle: 'Couldn’t load this',
   discardTitle: 'Discard changes?',

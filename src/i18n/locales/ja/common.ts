@@ -49,7 +49,7 @@ export const common: Translation<typeof english> = {
   moveDown: '下へ移動',
   noResultsTitle: '見つかりませんでした',
   noResultsMessage: '入力内容を確認するか、別の言葉で検索してください。',
-  noOptions: '選択できるものはまだありません。',
+  noOptions: '選択肢はまだありません',
   errorTitle: '問題が発生しました',
   loadErrorTitle: '読み込めませんでした',
   discardTitle: '変更を破棄しますか？',

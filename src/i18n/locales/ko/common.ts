@@ -49,7 +49,7 @@ export const common: Translation<typeof english> = {
   moveDown: '아래로 이동',
   noResultsTitle: '결과가 없어요',
   noResultsMessage: '철자를 확인하거나 다른 단어로 검색해 보세요.',
-  noOptions: '아직 선택할 수 있는 것이 없어요.',
+  noOptions: '아직 선택지가 없어요',
   errorTitle: '문제가 발생했어요',
   loadErrorTitle: '불러오지 못했어요',
   discardTitle: '변경 사항을 버릴까요?',

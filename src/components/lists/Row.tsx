@@ -1,0 +1,97 @@
+import { useWindowDimensions } from 'react-native';
+import { styled } from 'styled-components/native';
+
+import { spacing } from '../../theme/tokens';
+import { Icon, type IconName } from '../primitives/Icon';
+import { IconTile } from '../primitives/IconTile';
+import { Text } from '../primitives/Text';
+import { Cell, type CellInteraction, type CellSlots } from './Cell';
+import { InlineError } from './InlineError';
+
+/** From this font scale, the value is placed below the title. */
+const STACKED_FONT_SCALE = 1.5;
+
+export interface RowProps extends CellSlots, CellInteraction {
+  title: string;
+  subtitle?: string;
+  value?: string;
+  /** Draws `value` as a bold figure. */
+  isValueEmphasized?: boolean;
+  /** Drawn on a tile of `iconColor`. */
+  icon?: IconName;
+  iconColor?: string;
+  hasChevron?: boolean;
+  hasCheckmark?: boolean;
+  isDestructive?: boolean;
+  error?: string;
+}
+
+export function Row({
+  title,
+  subtitle,
+  value,
+  isValueEmphasized,
+  icon,
+  iconColor,
+  hasChevron,
+  hasCheckmark,
+  isDestructive,
+  error,
+  accessibilityLabel,
+  leading,
+  trailing,
+  ...cellProps
+}: RowProps) {
+  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
+  const valueText = value ? (
+    <Text
+      tone={isValueEmphasized ? 'primary' : 'secondary'}
+      weight={isValueEmphasized ? 'bold' : 'regular'}
+      align={isStacked ? 'left' : 'right'}
+      numberOfLines={3}
+    >
+      {value}
+    </Text>
+  ) : null;
+
+  return (
+    <Cell
+      label={accessibilityLabel ?? [title, subtitle, value, error].filter(Boolean).join(', ')}
+      leading={icon ? <IconTile icon={icon} color={iconColor} /> : leading}
+      trailing={
+        <>
+          {!isStacked && valueText && <Value>{valueText}</Value>}
+          {trailing}
+          {hasCheckmark && <Icon name="check" size={22} tone="accent" />}
+          {hasChevron && (
+            <Chevron>
+              <Icon name="chevron-right" size={20} tone="muted" />
+            </Chevron>
+          )}
+        </>
+      }
+      {...cellProps}
+    >
+      <Text tone={isDestructive ? 'danger' : 'primary'} numberOfLines={3}>
+        {title}
+      </Text>
+      {subtitle ? (
+        <Text variant="caption" tone="secondary">
+          {subtitle}
+        </Text>
+      ) : null}
+      {isStacked && valueText}
+      {error ? <InlineError message={error} /> : null}
+    </Cell>
+  );
+}
+
+const Value = styled.View`
+  max-width: 50%;
+  padding: ${spacing.sm}px 0;
+`;
+
+// The margin cancels the glyph's side bearing, so that its tip aligns with other trailing content.
+const Chevron = styled.View`
+  margin-right: -6px;
+`;
