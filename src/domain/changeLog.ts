@@ -1,0 +1,31 @@
+import { areValuesEqual, type FieldValue, type FieldValues } from './fieldValue';
+import { createId } from './id';
+import type { Item, ValueChange } from './item';
+
+/** Returns one change for each field whose value in `newValues` differs from the item's. */
+export function listValueChanges(item: Item, newValues: FieldValues, now: number): ValueChange[] {
+  return Object.keys({ ...item.values, ...newValues })
+    .filter(fieldId => !areValuesEqual(item.values[fieldId], newValues[fieldId]))
+    .map(fieldId => ({
+      id: createId(),
+      itemId: item.id,
+      fieldId,
+      oldValue: item.values[fieldId] ?? null,
+      newValue: newValues[fieldId] ?? null,
+      changedAt: now,
+    }));
+}
+
+function listPhotoIds(value: FieldValue | null): string[] {
+  return value?.type === 'photo' ? value.photos.map(photo => photo.id) : [];
+}
+
+/** Both lists are empty if the photos were only reordered, or if the field has another type. */
+export function diffPhotos(change: ValueChange): { addedIds: string[]; removedIds: string[] } {
+  const oldIds = listPhotoIds(change.oldValue);
+  const newIds = listPhotoIds(change.newValue);
+  return {
+    addedIds: newIds.filter(id => !oldIds.includes(id)),
+    removedIds: oldIds.filter(id => !newIds.includes(id)),
+  };
+}
