@@ -1,0 +1,59 @@
+import type { ValueChange } from '../domain/item';
+import type { Executor, Transaction } from './database';
+import { insertRows } from './insertRows';
+import { buildRowIdListSql, loadItemRowIds } from './rowIds';
+import { type Sql, sql } from './sql';
+
+type ChangeRow = Omit<ValueChange, 'oldValue' | 'newValue'> & {
+  oldValue: string;
+  newValue: string;
+};
+
+/** `clauses` starts with WHERE, and can refer to `change_log`, `item` and `field`. */
+async function selectChanges(executor: Executor, clauses: Sql): Promise<ValueChange[]> {
+  const rows = await executor.execute<ChangeRow>(
+    sql`SELECT change_log.uuid AS id, item.uuid AS itemId, field.uuid AS fieldId,
+        old_value AS oldValue, new_value AS newValue, changed_at AS changedAt
+      FROM change_log JOIN item ON item.id = item_id JOIN field ON field.id = field_id
+      ${clauses}`,
+  );
+  return rows.map(row => ({
+    ...row,
+    oldValue: JSON.parse(row.oldValue),
+    newValue: JSON.parse(row.newValue),
+  }));
+}
+
+/** Returns the whole change log of the items, each item's oldest first. */
+export function listItemChanges(
+  executor: Executor,
+  itemIds: readonly string[],
+): Promise<ValueChange[]> {
+  return selectChanges(
+    executor,
+    sql`WHERE item_id IN ${buildRowIdListSql('item', itemIds)}
+      ORDER BY item_id, changed_at, change_log.id`,
+  );
+}
+
+export async function insertChanges(
+  transaction: Transaction,
+  changes: readonly ValueChange[],
+): Promise<void> {
+  const getRowId = await loadItemRowIds(
+    transaction,
+    changes.map(change => change.itemId),
+  );
+  await insertRows(transaction, {
+    table: 'change_log',
+    columns: ['uuid', 'item_id', 'field_id', 'old_value', 'new_value', 'changed_at'],
+    rows: changes.map(change => [
+      change.id,
+      getRowId(change.itemId),
+      getRowId(change.fieldId),
+      JSON.stringify(change.oldValue),
+      JSON.stringify(change.newValue),
+      change.changedAt,
+    ]),
+  });
+}

@@ -1,0 +1,93 @@
+import type { FieldType } from '../domain/field';
+import type { FieldValue, FieldValues } from '../domain/fieldValue';
+import type { SqlValue } from '../services/sqlite';
+import { createRawSql } from './sql';
+
+/** Photos have their own table; every other value is stored in `VALUE_COLUMNS`. */
+export type ColumnValue = Exclude<FieldValue, { type: 'photo' }>;
+
+export const VALUE_COLUMNS = [
+  'value_text',
+  'value_number',
+  'value_currency',
+  'value_day',
+  'value_bool',
+  'value_list',
+] as const;
+
+/** Selects a value as JSON. The query must join `field` and one table that has `VALUE_COLUMNS`. */
+export const VALUE_TUPLE = createRawSql(
+  `json_array(field.uuid, field.type, ${VALUE_COLUMNS.join(', ')})`,
+);
+
+/** The elements that `type` does not use are null, and are never read. */
+type ValueTuple = [
+  fieldId: string,
+  type: Exclude<FieldType, 'photo'>,
+  text: string,
+  scaled: number,
+  currency: string,
+  day: string,
+  bool: number,
+  list: string,
+];
+
+export function listColumnValues(values: FieldValues): [fieldId: string, value: ColumnValue][] {
+  return Object.entries(values).filter(
+    (entry): entry is [string, ColumnValue] => entry[1].type !== 'photo',
+  );
+}
+
+export function encodeValue(value: ColumnValue): SqlValue[] {
+  return [
+    'text' in value ? value.text : null,
+    'scaled' in value ? value.scaled : null,
+    'currency' in value ? value.currency : null,
+    'day' in value ? value.day : null,
+    'isOn' in value ? Number(value.isOn) : null,
+    encodeList(value),
+  ];
+}
+
+function encodeList(value: ColumnValue): string | null {
+  if (value.type === 'tags') {
+    return JSON.stringify(value.tags);
+  }
+  return value.type === 'alertDate' ? JSON.stringify(value.offsetsDays) : null;
+}
+
+function decodeTuple([, type, text, scaled, currency, day, bool, list]: ValueTuple): FieldValue {
+  switch (type) {
+    case 'text':
+    case 'phone':
+    case 'email':
+    case 'url':
+    case 'dropdown':
+      return { type, text };
+    case 'tags':
+      return { type, tags: JSON.parse(list) };
+    case 'amount':
+      return { type, scaled, currency };
+    case 'number':
+      return { type, scaled };
+    case 'date':
+      return { type, day };
+    case 'alertDate':
+      return { type, day, offsetsDays: JSON.parse(list) };
+    case 'switch':
+    case 'checkbox':
+      return { type, isOn: bool === 1 };
+  }
+}
+
+/** Decodes the result of `VALUE_TUPLE`. */
+export function decodeValue(json: string): { fieldId: string; value: FieldValue } {
+  const tuple: ValueTuple = JSON.parse(json);
+  return { fieldId: tuple[0], value: decodeTuple(tuple) };
+}
+
+/** Decodes the result of `json_group_array(VALUE_TUPLE)`. */
+export function decodeValues(json: string): FieldValues {
+  const tuples: ValueTuple[] = JSON.parse(json);
+  return Object.fromEntries(tuples.map(tuple => [tuple[0], decodeTuple(tuple)]));
+}

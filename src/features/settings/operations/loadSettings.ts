@@ -1,0 +1,16 @@
+import { readStoredSettings, writeSettings } from '../../../db/settingsRepository';
+import type { Settings } from '../../../domain/settings';
+import type { OperationContext } from '../../operationContext';
+import { cacheSettings } from './cacheSettings';
+import { getSettings } from './getSettings';
+
+/** Runs at launch. The first launch stores the defaults, so that travel keeps the currency. */
+export async function loadSettings(context: OperationContext): Promise<Settings> {
+  const settings = await getSettings(context);
+  const { defaultCurrency } = await readStoredSettings(context.database);
+  if (defaultCurrency === undefined) {
+    await context.database.runTransaction(transaction => writeSettings(transaction, settings));
+  }
+  await cacheSettings(context, settings);
+  return settings;
+}
