@@ -68,9 +68,12 @@ export async function chooseMenuOption(name: Name): Promise<void> {
 /** Opens a bottom tab or one of Home's tabs. */
 export async function openTab(name: Name): Promise<void> {
   // On iOS the bottom tabs have the button role, and are the last buttons in the tree.
-  const tab = await waitFor(
-    () => screen.queryByRole('tab', { name }) ?? screen.getAllByRole('button', { name }).at(-1),
-  );
+  const tab = await waitFor(() => {
+    const element =
+      screen.queryByRole('tab', { name }) ?? screen.queryAllByRole('button', { name }).at(-1);
+    if (!element) throw new Error(`Found no tab with name: ${name}`);
+    return element;
+  });
   await pressElement(tab);
 }
 

@@ -11,4 +11,12 @@ module.exports = class AppTestEnvironment extends TestEnvironment {
       process.env.TZ = timeZone;
     };
   }
+
+  // A worker reports a failure as JSON. If the error held a bigint or a circular reference, the
+  // serialization error would replace the report.
+  handleTestEvent({ error }) {
+    if (error?.message) {
+      Reflect.defineProperty(error, 'toJSON', { value: () => ({ message: error.message }) });
+    }
+  }
 };
