@@ -1,10 +1,10 @@
 import { type PropsWithChildren, useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
 
+import type { Language } from '../domain/settings';
 import type { LocaleInfo } from '../services/device';
 import { createFormatters } from './createFormatters';
 import { createI18n } from './createI18n';
-import type { Language } from '../domain/settings';
 import { FormattersContext } from './useFormatters';
 
 interface LocalizationProviderProps extends PropsWithChildren {

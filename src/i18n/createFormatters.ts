@@ -1,10 +1,10 @@
+import type { Language } from '../domain/settings';
 import type { LocaleInfo } from '../services/device';
 import { createTranslator } from './createI18n';
 import { getCurrencyName } from './formatters/currencyFormatters';
 import { createDateFormatters } from './formatters/dateFormatters';
 import { createNumberFormatters } from './formatters/numberFormatters';
 import { createValueFormatter } from './formatters/valueFormatter';
-import type { Language } from '../domain/settings';
 
 /** Words follow `language`. Separators, date order and the clock follow the device region. */
 export function createFormatters(language: Language, localeInfo: LocaleInfo) {

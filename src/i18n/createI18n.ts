@@ -4,8 +4,8 @@ import 'intl-pluralrules';
 import { createInstance, type i18n, type TFunction } from 'i18next';
 
 import type { NumberSeparators } from '../domain/decimal';
-import { formatPlainDecimal } from './formatters/plainDecimal';
 import type { Language } from '../domain/settings';
+import { formatPlainDecimal } from './formatters/plainDecimal';
 import { en } from './locales/en';
 import { ja } from './locales/ja';
 import { ko } from './locales/ko';

@@ -1,0 +1,4 @@
+/** Mounted once inside the NavigationContainer, after it is ready. */
+export function AlertEffects() {
+  return null;
+}
