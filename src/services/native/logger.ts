@@ -1,0 +1,5 @@
+import type { Logger } from '../device';
+
+export const logger: Logger = {
+  logError: (message, error) => console.error(message, error),
+};

@@ -1,0 +1,24 @@
+import Share from 'react-native-share';
+
+import { shareSheet } from './shareSheet';
+
+jest.mock('react-native-share', () => ({ open: jest.fn() }));
+
+const FILE = { path: '/cache/My #1.pdf', mimeType: 'application/pdf' };
+
+it('shares an encoded URL with an explicit type', async () => {
+  await shareSheet.shareFile(FILE);
+
+  expect(Share.open).toHaveBeenLastCalledWith(
+    expect.objectContaining({ url: 'file:///cache/My%20%231.pdf', type: 'application/pdf' }),
+  );
+});
+
+it('resolves when the user dismisses the sheet', async () => {
+  Share.open.mockImplementationOnce(async ({ failOnCancel = true }) => {
+    if (failOnCancel) throw new Error('User did not share');
+    return { success: false, dismissedAction: true };
+  });
+
+  await expect(shareSheet.shareFile(FILE)).resolves.toBeUndefined();
+});

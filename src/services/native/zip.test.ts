@@ -1,0 +1,47 @@
+import * as zipArchive from 'react-native-zip-archive';
+
+import { zip } from './zip';
+
+jest.mock('react-native-zip-archive', () => ({
+  BEST_SPEED: 1,
+  zip: jest.fn(),
+  unzip: jest.fn(),
+  listContents: jest.fn(),
+  cancel: jest.fn(async () => undefined),
+}));
+
+beforeEach(() => jest.clearAllMocks());
+
+it('archives a directory at the fastest compression level', async () => {
+  await zip.createArchive('/staging', '/a.ist');
+
+  expect(zipArchive.zip).toHaveBeenCalledWith('/staging', '/a.ist', { compressionLevel: 1 });
+});
+
+it('lists the uncompressed size of each entry', async () => {
+  zipArchive.listContents.mockResolvedValue([
+    { path: 'data.json', size: 90, compressedSize: 20, isDirectory: false, isEncrypted: false },
+  ]);
+
+  expect(await zip.listEntries('/a.ist')).toEqual([
+    { name: 'data.json', isDirectory: false, byteCount: 90 },
+  ]);
+});
+
+it.each([[undefined], [['manifest.json']]])('extracts with entryNames %j', async entryNames => {
+  await zip.extractArchive('/a.ist', '/output', entryNames);
+
+  expect(zipArchive.unzip).toHaveBeenCalledWith('/a.ist', '/output', { entries: entryNames });
+});
+
+it('extracts nothing for empty entryNames', async () => {
+  await zip.extractArchive('/a.ist', '/output', []);
+
+  expect(zipArchive.unzip).not.toHaveBeenCalled();
+});
+
+it('cancels the running call', () => {
+  zip.cancel();
+
+  expect(zipArchive.cancel).toHaveBeenCalledTimes(1);
+});
