@@ -1,0 +1,5 @@
+export { defineScenes } from './defineScenes';
+export { test } from './fixtures';
+export { openApp } from './openApp';
+export * from './pickers';
+export { expect } from '@playwright/test';
