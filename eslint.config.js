@@ -141,7 +141,10 @@ module.exports = defineConfig([
     files: ['**/*.{ts,tsx}'],
     rules: {
       '@typescript-eslint/ban-ts-comment': 'error',
-      '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
+      '@typescript-eslint/consistent-type-imports': [
+        'error',
+        { disallowTypeAnnotations: false, fixStyle: 'inline-type-imports' },
+      ],
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-import-type-side-effects': 'error',
       '@typescript-eslint/no-unused-vars': [
@@ -214,7 +217,8 @@ module.exports = defineConfig([
         {
           patterns: [
             {
-              regex: '^(@?react|styled-components)($|[-/])',
+              // react-native-uuid is plain JavaScript.
+              regex: '^(?!react-native-uuid)(@?react|styled-components)($|[-/])',
               message: 'Rules, repositories and operations import neither React nor React Native.',
             },
           ],

@@ -44,6 +44,7 @@ describe('import boundaries', () => {
 
   it.each([
     ['src/db/example.ts', '../services/sqlite'],
+    ['src/domain/example.ts', 'react-native-uuid'],
     ['index.js', './src/services/native/sqlite'],
     ['src/services/native/example.ts', './sqlite'],
     ['src/services/native/example.ts', '@notifee/react-native'],
