@@ -1,4 +1,4 @@
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { ActionMenuProvider } from './overlays/ActionMenuProvider';
 import { ErrorDialogProvider } from './overlays/ErrorDialogProvider';

@@ -3,8 +3,13 @@ import { type AccessibilityProps, StyleSheet, View } from 'react-native';
 import { css, styled } from 'styled-components/native';
 
 import { sizes, spacing } from '../../theme/tokens';
+import { ControlPaddingContext } from '../primitives/ControlPaddingContext';
 import { Touchable } from '../primitives/Touchable';
 import type { PressHandler } from '../primitives/usePressHandler';
+
+const VERTICAL_PADDING = 10;
+/** The distance from an icon button's glyph to the edge of its touch target. */
+const ICON_BUTTON_PADDING = 10;
 
 export interface CellSlots {
   /** Precedes the separator's inset. */
@@ -59,14 +64,16 @@ export function Cell({
         ) : (
           <StaticArea>{content}</StaticArea>
         )}
-        {control ? <Control $hasSeparator={hasSeparator}>{control}</Control> : null}
+        {control ? (
+          <Control $hasSeparator={hasSeparator}>
+            <ControlPaddingContext value={ICON_BUTTON_PADDING}>{control}</ControlPaddingContext>
+          </Control>
+        ) : null}
       </Line>
       {footer ? <Footer $hasSeparator>{footer}</Footer> : null}
     </View>
   );
 }
-
-const VERTICAL_PADDING = 10;
 
 const separatorStyle = css<{ $hasSeparator: boolean }>`
   border-bottom-width: ${({ $hasSeparator }) => ($hasSeparator ? StyleSheet.hairlineWidth : 0)}px;
@@ -117,7 +124,7 @@ const Control = styled.View<{ $hasSeparator: boolean }>`
   max-width: 50%;
   flex-direction: row;
   align-items: center;
-  padding-right: ${spacing.md}px;
+  padding-right: ${spacing.lg - ICON_BUTTON_PADDING}px;
   ${separatorStyle}
 `;
 

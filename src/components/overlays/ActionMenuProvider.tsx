@@ -1,12 +1,12 @@
 import { ActionSheetProvider, type ActionSheetProviderRef } from '@expo/react-native-action-sheet';
 import { type ReactNode, useCallback, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
 
 import type { AppTheme } from '../../theme/themes';
 import { radii, spacing, typography } from '../../theme/tokens';
-import { useTranslation } from 'react-i18next';
 import { Icon } from '../primitives/Icon';
 import { ActionMenuContext, type MenuAction, type ShowActionMenu } from './useActionMenu';
 import { useShowError } from './useShowError';

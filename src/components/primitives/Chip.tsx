@@ -1,8 +1,10 @@
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 
 import { useFormatters } from '../../i18n/useFormatters';
 import { type Colors, radii, sizes, spacing } from '../../theme/tokens';
+import { ControlPaddingContext } from './ControlPaddingContext';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -92,9 +94,11 @@ function Pill({
   isSelected = false,
 }: PillProps) {
   const { formatCount } = useFormatters();
+  const marginRight = useContext(ControlPaddingContext);
   const contentTone = isSelected ? 'onAccent' : tone;
   return (
     <PillContainer
+      style={{ marginRight }}
       $placement={placement}
       $colorToken={isSelected ? 'accent' : PILL_STYLES[placement].colorToken}
     >

@@ -1,8 +1,10 @@
+import { useContext } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { styled } from 'styled-components/native';
 
 import { type FontWeight, sizes, spacing, type TextVariant, typography } from '../../theme/tokens';
 import type { Action } from './Button';
+import { ControlPaddingContext } from './ControlPaddingContext';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -32,10 +34,11 @@ export function TextButton({
   maxFontSizeMultiplier,
   ...props
 }: TextButtonProps) {
+  const padding = useContext(ControlPaddingContext);
   const tone = isDestructive ? 'danger' : 'accent';
   const iconSize = typography[variant].fontSize + 2;
   return (
-    <Container label={accessibilityLabel} {...props}>
+    <Container label={accessibilityLabel} $padding={padding} {...props}>
       {icon && <Icon name={icon} size={iconSize} tone={tone} />}
       <Label
         variant={variant}
@@ -50,7 +53,7 @@ export function TextButton({
   );
 }
 
-const Container = styled(Touchable)`
+const Container = styled(Touchable)<{ $padding: number }>`
   min-width: ${sizes.touchTarget}px;
   min-height: ${sizes.touchTarget}px;
   flex-shrink: 1;
@@ -58,6 +61,7 @@ const Container = styled(Touchable)`
   align-items: center;
   justify-content: center;
   gap: ${spacing.xs}px;
+  padding-right: ${({ $padding }) => $padding}px;
 `;
 
 const Label = styled(Text)`

@@ -4,8 +4,12 @@ import { styled, useTheme } from 'styled-components/native';
 import { BAR_MAX_FONT_SCALE, spacing } from '../../theme/tokens';
 import { useIsTaskRunning } from '../overlays/useTask';
 import type { Action } from '../primitives/Button';
+import type { IconName } from '../primitives/Icon';
 import { IconButton, IconTouchable } from '../primitives/IconButton';
 import { TextButton } from '../primitives/TextButton';
+
+// The chevron glyph fills half of its box, so it needs a larger size to match other icons.
+const ICON_SIZES: Partial<Record<IconName, number>> = { 'chevron-left': 32 };
 
 /** With an `icon`, `label` is only the accessibility label. */
 export interface HeaderAction extends Action {
@@ -39,7 +43,7 @@ function HeaderButton({ icon, isPrimary, isBusy, ...action }: HeaderAction) {
       </IconTouchable>
     );
   }
-  if (icon) return <IconButton icon={icon} {...action} />;
+  if (icon) return <IconButton icon={icon} size={ICON_SIZES[icon]} {...action} />;
   return (
     <PaddedTextButton
       variant="header"
@@ -57,5 +61,5 @@ const Container = styled.View`
 
 const PaddedTextButton = styled(TextButton)`
   flex-shrink: 0;
-  padding: 0 ${spacing.sm}px;
+  padding: 0 ${spacing.md}px;
 `;

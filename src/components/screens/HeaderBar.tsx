@@ -49,7 +49,7 @@ const Container = styled.View<{ $topInset: number }>`
   height: ${({ $topInset }) => $topInset + BAR_HEIGHT}px;
   flex-direction: row;
   align-items: center;
-  padding: ${({ $topInset }) => $topInset}px ${spacing.sm}px 0;
+  padding: ${({ $topInset }) => $topInset}px ${spacing.xs}px 0;
   background-color: ${({ theme }) => theme.colors.background};
 `;
 

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 
-import { normalizeSearchText } from '../../domain/text';
+import { normalizeSearchText, splitSearchTerms } from '../../domain/text';
 import { spacing } from '../../theme/tokens';
 import { GroupCell, GroupHeader } from '../lists/Group';
 import { Row } from '../lists/Row';
@@ -121,8 +121,8 @@ function filterOptions<Value extends OptionValue>(
   options: readonly Option<Value>[],
   query: string,
 ) {
-  if (query === '') return options;
-  const terms = normalizeSearchText(query).split(/\s+/);
+  const terms = splitSearchTerms(query);
+  if (terms.length === 0) return options;
   return options.filter(({ label, subtitle, detail, section }) => {
     const text = normalizeSearchText([label, subtitle, detail, section].join(' '));
     return terms.every(term => text.includes(term));
