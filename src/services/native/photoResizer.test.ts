@@ -41,12 +41,12 @@ it('returns the path of a JPEG', async () => {
   });
 });
 
-it('rejects a file that cannot be decoded as photoUnreadable', async () => {
+it('rejects a file that cannot be decoded', async () => {
   mockSourceImage(0, 0).renderAsync.mockRejectedValue(new Error('Loading bitmap failed'));
 
-  await expect(photoResizer.resizePhoto('/tmp/a.png', 480)).rejects.toMatchObject({
-    code: 'photoUnreadable',
-  });
+  await expect(photoResizer.resizePhoto('/tmp/a.png', 480)).rejects.toThrow(
+    'Loading bitmap failed',
+  );
 });
 
 it('releases the context and both images after a failed write', async () => {

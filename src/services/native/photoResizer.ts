@@ -1,23 +1,9 @@
-import {
-  ImageManipulator,
-  type ImageManipulatorContext,
-  type ImageRef,
-  SaveFormat,
-} from 'expo-image-manipulator';
+import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
 
-import { AppError } from '../../domain/errors';
 import type { PhotoResizer } from '../photos';
 import { toFilePath, toFileUri } from './fileUri';
 
 const JPEG_QUALITY = 0.8;
-
-async function renderImage(context: ImageManipulatorContext): Promise<ImageRef> {
-  try {
-    return await context.renderAsync();
-  } catch (error) {
-    throw new AppError('photoUnreadable', {}, { cause: error });
-  }
-}
 
 function computeScaledSize({ width, height }: ImageRef, maxLongSide: number) {
   const scale = Math.min(1, maxLongSide / Math.max(width, height));
@@ -33,9 +19,9 @@ export const photoResizer: PhotoResizer = {
     let uprightImage: ImageRef | undefined;
     let scaledImage: ImageRef | undefined;
     try {
-      uprightImage = await renderImage(context);
+      uprightImage = await context.renderAsync();
       context.resize(computeScaledSize(uprightImage, maxLongSide));
-      scaledImage = await renderImage(context);
+      scaledImage = await context.renderAsync();
       const { uri, width, height } = await scaledImage.saveAsync({
         format: SaveFormat.JPEG,
         compress: JPEG_QUALITY,

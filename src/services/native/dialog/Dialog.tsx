@@ -18,7 +18,7 @@ function useDialogBounds() {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState(state => (state.isVisible ? state.height : 0));
-  const verticalMargin = Math.max(insets.top, insets.bottom) + spacing.md;
+  const verticalMargin = Math.max(insets.top, insets.bottom) + spacing.xxl;
   return {
     width: Math.min(MAX_WIDTH, width - 2 * spacing.xxl),
     maxHeight: height - keyboardHeight - 2 * verticalMargin,
