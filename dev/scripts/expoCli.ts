@@ -17,20 +17,17 @@ export function copySqliteFiles(): void {
 
 /** Runs an Expo CLI command on the preview project, without network access or prompts. */
 export function spawnExpo(command: 'start' | 'export', options: string[]): ChildProcess {
-  const child = spawn(
-    process.execPath,
-    [require.resolve('expo/bin/cli'), command, PREVIEW_DIRECTORY, ...options],
-    {
-      stdio: 'inherit',
-      env: {
-        ...process.env,
-        BROWSER: 'none',
-        EXPO_NO_TELEMETRY: '1',
-        EXPO_OFFLINE: '1',
-        EXPO_UNSTABLE_HEADLESS: '1',
-      },
+  const child = spawn(process.execPath, [require.resolve('expo/bin/cli'), command, ...options], {
+    cwd: PREVIEW_DIRECTORY,
+    stdio: 'inherit',
+    env: {
+      ...process.env,
+      BROWSER: 'none',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_OFFLINE: '1',
+      EXPO_UNSTABLE_HEADLESS: '1',
     },
-  );
+  });
   const forwardSignal = () => child.kill('SIGTERM');
   process.once('SIGTERM', forwardSignal);
   child.once('exit', () => process.off('SIGTERM', forwardSignal));
