@@ -5,7 +5,7 @@ import {
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTheme } from 'styled-components/native';
+import { styled, useTheme } from 'styled-components/native';
 
 import { Icon, type IconName } from '../components/primitives/Icon';
 import { Text } from '../components/primitives/Text';
@@ -43,16 +43,19 @@ function getTabOptions(name: TabRootName, label: string): BottomTabNavigationOpt
       />
     ),
     tabBarLabel: ({ focused }) => (
-      <Text
-        variant="tabLabel"
-        tone={focused ? 'accent' : 'secondary'}
-        weight={focused ? 'semiBold' : 'regular'}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-      >
-        {label}
-      </Text>
+      <LabelContainer>
+        <Text
+          align="center"
+          variant="tabLabel"
+          tone={focused ? 'accent' : 'secondary'}
+          weight={focused ? 'semiBold' : 'regular'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+        >
+          {label}
+        </Text>
+      </LabelContainer>
     ),
   };
 }
@@ -95,3 +98,9 @@ export function MainTabs({ routes }: { routes: FeatureRoutes }) {
     </SetBottomBarHiddenContext>
   );
 }
+
+// Extends into the tab's padding, so that the longest label fits on a phone 320 wide.
+const LabelContainer = styled.View`
+  align-self: stretch;
+  margin: 0 -4px;
+`;

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
+import { useTheme } from 'styled-components/native';
 
 import { getTabRootHeaderOptions } from './headerOptions';
 import type { RegisteredScreen } from './listScreens';
@@ -11,10 +12,15 @@ const Stack = createNativeStackNavigator<TabRootParamList>();
 /** A stack of one screen, which gives a bottom tab its native header. */
 export function TabStack({ name, component }: RegisteredScreen<TabRootName>) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
 
   return (
     <Stack.Navigator screenLayout={renderScreenLayout}>
-      <Stack.Screen name={name} component={component} options={getTabRootHeaderOptions(name, t)} />
+      <Stack.Screen
+        name={name}
+        component={component}
+        options={getTabRootHeaderOptions(name, t, colors.background)}
+      />
     </Stack.Navigator>
   );
 }

@@ -18,6 +18,7 @@ export const STANDARD_HEADER_OPTIONS: NativeStackNavigationOptions = {
 export function getTabRootHeaderOptions(
   name: TabRootName,
   t: TFunction,
+  backgroundColor: string,
 ): NativeStackNavigationOptions {
   const title = name === 'Home' ? t('navigation.appName') : t(`navigation.tabs.${name}`);
   const options = { ...STANDARD_HEADER_OPTIONS, title };
@@ -26,7 +27,15 @@ export function getTabRootHeaderOptions(
     return { ...options, headerTitleAlign: 'left', headerTitleStyle: LARGE_TITLE_STYLE };
   }
   if (name !== 'Home') {
-    return { ...options, headerLargeTitleEnabled: true, headerLargeTitleStyle: LARGE_TITLE_STYLE };
+    // This header is transparent by default, so before iOS 26 content shows through it once it has
+    // collapsed. From iOS 26 the system fades that content, and a background hides the large title.
+    const headerStyle = parseInt(Platform.Version, 10) < 26 ? { backgroundColor } : undefined;
+    return {
+      ...options,
+      headerStyle,
+      headerLargeTitleEnabled: true,
+      headerLargeTitleStyle: LARGE_TITLE_STYLE,
+    };
   }
   // Home's header must not collapse, and iOS centers a fixed title, so the title is a left item.
   return {
