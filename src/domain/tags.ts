@@ -20,7 +20,12 @@ export function normalizeTags(tags: readonly string[]): string[] {
   return [...tagsByKey.values()];
 }
 
+/** Splits at commas and line breaks, without trimming. */
+export function splitTags(text: string): string[] {
+  return text.split(TAG_SEPARATORS);
+}
+
 /** Adds the comma-separated tags in `text` after `tags`. */
 export function appendTags(tags: readonly string[], text: string): string[] {
-  return normalizeTags([...tags, ...text.split(TAG_SEPARATORS)]);
+  return normalizeTags([...tags, ...splitTags(text)]);
 }

@@ -1,1 +1,41 @@
-export const fields = {};
+export const fields = {
+  placeholders: {
+    text: 'Enter text',
+    tags: 'Add a tag',
+    amount: 'Enter an amount',
+    number: 'Enter a number',
+    phone: 'Enter a phone number',
+    email: 'Enter an email address',
+    url: 'Enter a web address',
+  },
+  currency: {
+    title: 'Currency',
+    button: 'Currency of {{label}}: {{currency}}',
+    suggested: 'Suggested',
+    others: 'Other currencies',
+  },
+  addTag: 'Add tag {{tag}}',
+  alert: {
+    remindBefore: 'Remind me before, at {{time}}',
+    onTheDay: 'On the day',
+    daysShort: '{{days, number}} d',
+    daysBefore_one: '{{count, number}} day before',
+    daysBefore_other: '{{count, number}} days before',
+    noReminder: 'No reminder',
+    allPast: 'Every chosen time has already passed, so no reminder will be sent.',
+    deniedTitle: 'Notifications are off',
+    deniedMessage: 'Allow notifications for Keepist to get this reminder.',
+    openSettings: 'Open settings',
+  },
+  photo: {
+    label: '{{label}} · {{used, number}} of {{max, number}}',
+    add: 'Add photo',
+    adding: 'Adding photos',
+    take: 'Take photo',
+    choose: 'Choose from library',
+    view: 'View photo',
+    makeCover: 'Use as cover',
+    remove: 'Remove photo',
+    cover: 'Cover',
+  },
+};

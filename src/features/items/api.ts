@@ -1,0 +1,22 @@
+import { listItemDetails } from '../../db/items/readItems';
+import { baseApi } from '../../store/baseApi';
+import { toQueryFn } from '../../store/toQueryFn';
+import { saveItem } from './operations/saveItem';
+import { setItemValue } from './operations/setItemValue';
+
+const itemsApi = baseApi.injectEndpoints({
+  endpoints: build => ({
+    /** The data is null if the item does not exist. */
+    getItemDetail: build.query({
+      queryFn: toQueryFn(async ({ database }, itemId: string) => {
+        const [item] = await listItemDetails(database, [itemId]);
+        return item ?? null;
+      }),
+      providesTags: ['Items', 'Categories'],
+    }),
+    saveItem: build.mutation({ queryFn: toQueryFn(saveItem), invalidatesTags: ['Items'] }),
+    setItemValue: build.mutation({ queryFn: toQueryFn(setItemValue), invalidatesTags: ['Items'] }),
+  }),
+});
+
+export const { useGetItemDetailQuery, useSaveItemMutation, useSetItemValueMutation } = itemsApi;
