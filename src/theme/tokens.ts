@@ -17,7 +17,6 @@ export const lightColors = {
   danger: '#CF2E24',
   warning: '#A85700',
   success: '#1E7A38',
-  scrim: 'rgba(0, 0, 0, 0.4)',
 };
 
 export type Colors = typeof lightColors;
@@ -37,7 +36,6 @@ export const darkColors: Colors = {
   danger: '#FF6F66',
   warning: '#FFB04A',
   success: '#5BDF6F',
-  scrim: 'rgba(0, 0, 0, 0.6)',
 };
 
 /** Colors that are equal in both schemes. */

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { createContext, type ReactNode, useContext, useState } from 'react';
 import { styled } from 'styled-components/native';
 
@@ -6,6 +5,7 @@ import { useHostPosition } from './HostRegistry';
 import { ModalOutlet } from './ModalQueue';
 import { SnackbarOutlet } from './SnackbarOutlet';
 import { TaskOutlet } from './TaskOutlet';
+import { useIsScreenFocused } from './useIsScreenFocused';
 import { SnackbarClearanceContext } from './useSnackbarClearance';
 import { useIsTaskRunning } from './useTask';
 
@@ -23,7 +23,7 @@ interface OverlayHostProps {
  */
 export function OverlayHost({ modalState, children }: OverlayHostProps) {
   const depth = useContext(DepthContext);
-  const isFocused = useIsFocused();
+  const isFocused = useIsScreenFocused();
   const isTaskRunning = useIsTaskRunning();
   const [snackbarClearance, setSnackbarClearance] = useState(0);
   const { isInnermost, isLayerRoot } = useHostPosition({

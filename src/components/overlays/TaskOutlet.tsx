@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { NavigationRouteContext, usePreventRemove } from '@react-navigation/native';
 import { useContext, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
@@ -20,11 +20,7 @@ export function TaskOutlet() {
 // Not a Modal: iOS could not present a share sheet until the Modal had finished closing.
 function TaskOverlay({ task }: { task: ActiveTask }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-
-  usePreventRemove(true, ({ data }) => {
-    if (!task.isRunning()) navigation.dispatch(data.action);
-  });
+  const isInScreen = useContext(NavigationRouteContext) !== undefined;
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -35,6 +31,7 @@ function TaskOverlay({ task }: { task: ActiveTask }) {
   // The outer view takes the touches, because iOS skips transparent views in hit testing.
   return (
     <View collapsable={false} style={StyleSheet.absoluteFill}>
+      {isInScreen && <ScreenRemovalGuard />}
       <Backdrop>
         <ProgressPanel
           label={task.isCancelling ? t('common.cancelling') : task.label}
@@ -50,6 +47,11 @@ function TaskOverlay({ task }: { task: ActiveTask }) {
       </Backdrop>
     </View>
   );
+}
+
+function ScreenRemovalGuard() {
+  usePreventRemove(true, () => undefined);
+  return null;
 }
 
 const Backdrop = styled(DelayedFadeIn)`

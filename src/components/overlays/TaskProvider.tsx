@@ -1,4 +1,4 @@
-import { createContext, type ReactNode, useCallback, useRef, useState } from 'react';
+import { createContext, type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
 
 import { AppError } from '../../domain/errors';
 import type { Progress } from '../../domain/progress';
@@ -9,24 +9,25 @@ export interface ActiveTask {
   progress?: Progress;
   isCancelling: boolean;
   cancel?: () => void;
-  /** Becomes false as soon as the work settles, before the panel is unmounted. */
-  isRunning: () => boolean;
 }
 
 export const ActiveTaskContext = createContext<ActiveTask | null>(null);
 
 export function TaskProvider({ children }: { children: ReactNode }) {
   const [task, setTask] = useState<ActiveTask | null>(null);
+  const [pendingCommit, setPendingCommit] = useState<{ resolve: () => void }>();
   const controllerRef = useRef<AbortController | null>(null);
+
+  useEffect(() => pendingCommit?.resolve(), [pendingCommit]);
 
   const runTask = useCallback<RunTask>(async ({ label, isCancellable = false }, work) => {
     if (controllerRef.current) throw new AppError('cancelled');
     const controller = new AbortController();
     controllerRef.current = controller;
-    const isRunning = () => controllerRef.current === controller;
 
     function updateTask(changes: Partial<ActiveTask>) {
-      if (isRunning()) setTask(current => current && { ...current, ...changes });
+      if (controllerRef.current === controller)
+        setTask(current => current && { ...current, ...changes });
     }
 
     function cancelTask() {
@@ -38,7 +39,6 @@ export function TaskProvider({ children }: { children: ReactNode }) {
       label,
       isCancelling: false,
       cancel: isCancellable ? cancelTask : undefined,
-      isRunning,
     });
     try {
       return await work({
@@ -48,6 +48,8 @@ export function TaskProvider({ children }: { children: ReactNode }) {
     } finally {
       controllerRef.current = null;
       setTask(null);
+      // The overlay blocks navigation until it is unmounted, so the caller resumes after that.
+      await new Promise<void>(resolve => setPendingCommit({ resolve }));
     }
   }, []);
 

@@ -1,12 +1,13 @@
-import { useIsFocused } from '@react-navigation/native';
 import { createContext, useContext, useEffect } from 'react';
+
+import { useIsScreenFocused } from './useIsScreenFocused';
 
 export const SnackbarClearanceContext = createContext<((height: number) => void) | null>(null);
 
 /** Keeps snackbars `height` points above the bottom of the screen while the caller is focused. */
 export function useSnackbarClearance(height: number): void {
   const setClearance = useContext(SnackbarClearanceContext);
-  const isFocused = useIsFocused();
+  const isFocused = useIsScreenFocused();
 
   useEffect(() => {
     if (!isFocused) return undefined;

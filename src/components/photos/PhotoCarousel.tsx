@@ -58,7 +58,7 @@ export function PhotoCarousel({ photos }: { photos: Photo[] }) {
 }
 
 const Frame = styled.View`
-  margin: 0 ${spacing.lg}px ${spacing.md}px;
+  margin: 0 ${spacing.lg}px ${spacing.lg}px;
   overflow: hidden;
   border-radius: ${radii.md}px;
 `;

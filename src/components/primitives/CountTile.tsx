@@ -46,6 +46,7 @@ export function CountTile({ icon, color, label, value, onPress }: CountTileProps
 
 const tileStyle = css`
   flex: 1;
+  justify-content: space-between;
   gap: ${spacing.sm}px;
   padding: ${spacing.md}px 14px;
   border-radius: ${radii.md}px;
