@@ -7,6 +7,7 @@ import { runAndFlush } from './timers';
 type Name = string | RegExp;
 type Element = typeof screen.root;
 
+const RETRY_INTERVAL = 500;
 const PRESSABLE_ROLE_PATTERN = /^(button|checkbox|combobox|imagebutton|link|menuitem|radio)$/;
 
 function hasHostType(element: Element, hostType: string): boolean {
@@ -19,12 +20,17 @@ function getReachableScope() {
   return within(modals.at(-1) ?? screen.root);
 }
 
+/** Retries rarely, because each failed query formats the whole tree for its error message. */
+function findElement(query: () => Element): Promise<Element> {
+  return waitFor(query, { interval: RETRY_INTERVAL });
+}
+
 function findByRole(role: Name, name: Name): Promise<Element> {
-  return waitFor(() => getReachableScope().getByRole(role, { name }));
+  return findElement(() => getReachableScope().getByRole(role, { name }));
 }
 
 function findInput(label: Name): Promise<Element> {
-  return waitFor(() => {
+  return findElement(() => {
     const [input, ...otherInputs] = getReachableScope()
       .getAllByLabelText(label)
       .filter(element => hasHostType(element, 'TextInput'));
@@ -68,7 +74,7 @@ export async function chooseMenuOption(name: Name): Promise<void> {
 /** Opens a bottom tab or one of Home's tabs. */
 export async function openTab(name: Name): Promise<void> {
   // On iOS the bottom tabs have the button role, and are the last buttons in the tree.
-  const tab = await waitFor(() => {
+  const tab = await findElement(() => {
     const element =
       screen.queryByRole('tab', { name }) ?? screen.queryAllByRole('button', { name }).at(-1);
     if (!element) throw new Error(`Found no tab with name: ${name}`);
