@@ -1,6 +1,7 @@
 import type { NumberSeparators } from './decimal';
 import { type FieldDraft, parseDraft } from './fieldDraft';
 import { areValuesEqual, type FieldValue, type FieldValues } from './fieldValue';
+import type { Photo } from './photo';
 
 /** The drafts of a form, keyed by field id. */
 export type FieldDrafts = Record<string, FieldDraft>;
@@ -26,4 +27,8 @@ export function parseDrafts(drafts: FieldDrafts, separators: NumberSeparators): 
     if (result.value) values[fieldId] = result.value;
   }
   return values;
+}
+
+export function listDraftPhotos(drafts: FieldDrafts): Photo[] {
+  return Object.values(drafts).flatMap(draft => (draft.type === 'photo' ? draft.photos : []));
 }

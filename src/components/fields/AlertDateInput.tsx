@@ -3,7 +3,6 @@ import { styled } from 'styled-components/native';
 
 import { type AlertOffsetDays, computeFireTime } from '../../domain/alert';
 import type { CalendarDay } from '../../domain/calendarDay';
-import { useFormatters } from '../../i18n/useFormatters';
 import { useServices } from '../../services/ServicesContext';
 import { useNotificationPermission } from '../../store/useNotificationPermission';
 import { useSettings } from '../../store/useSettings';
@@ -13,6 +12,7 @@ import { Banner } from '../primitives/Banner';
 import { Text } from '../primitives/Text';
 import { AlertOffsetChips } from './AlertOffsetChips';
 import type { DraftInputProps } from './inputProps';
+import { useAlertTimeText } from './useAlertTimeText';
 
 export function AlertDateInput({
   draft,
@@ -66,10 +66,9 @@ interface RemindersProps {
 
 function Reminders({ day, offsetsDays, onChange }: RemindersProps) {
   const { t } = useTranslation();
-  const { formatTimeOfDay } = useFormatters();
   const { clock } = useServices();
   const settings = useSettings();
-  const time = formatTimeOfDay({ hour: settings.alertHour, minute: settings.alertMinute });
+  const time = useAlertTimeText();
   const areAllPast =
     offsetsDays.length > 0 &&
     offsetsDays.every(offsetDays => computeFireTime(day, offsetDays, settings) <= clock.now());

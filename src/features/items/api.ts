@@ -1,6 +1,7 @@
 import { listItemDetails } from '../../db/items/readItems';
 import { baseApi } from '../../store/baseApi';
 import { toQueryFn } from '../../store/toQueryFn';
+import { duplicateItem } from './operations/duplicateItem';
 import { saveItem } from './operations/saveItem';
 import { setItemValue } from './operations/setItemValue';
 
@@ -15,8 +16,17 @@ const itemsApi = baseApi.injectEndpoints({
       providesTags: ['Items', 'Categories'],
     }),
     saveItem: build.mutation({ queryFn: toQueryFn(saveItem), invalidatesTags: ['Items'] }),
+    duplicateItem: build.mutation({
+      queryFn: toQueryFn(duplicateItem),
+      invalidatesTags: ['Items'],
+    }),
     setItemValue: build.mutation({ queryFn: toQueryFn(setItemValue), invalidatesTags: ['Items'] }),
   }),
 });
 
-export const { useGetItemDetailQuery, useSaveItemMutation, useSetItemValueMutation } = itemsApi;
+export const {
+  useGetItemDetailQuery,
+  useSaveItemMutation,
+  useDuplicateItemMutation,
+  useSetItemValueMutation,
+} = itemsApi;

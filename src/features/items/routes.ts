@@ -1,3 +1,4 @@
 import type { FeatureRoutes } from '../../navigation/types';
+import { ItemEditorScreen } from './screens/ItemEditorScreen';
 
-export const itemsRoutes: FeatureRoutes = {};
+export const itemsRoutes: FeatureRoutes = { ItemEditor: ItemEditorScreen };

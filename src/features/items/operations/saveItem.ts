@@ -5,6 +5,7 @@ import { diffPhotos } from '../../../domain/changeLog';
 import type { FieldValues } from '../../../domain/fieldValue';
 import { createItem } from '../../../domain/item';
 import { assertValidItemValues } from '../../../domain/validateValue';
+import { mergeValueEdits } from '../../../domain/valueEdits';
 import type { OperationContext } from '../../operationContext';
 import { discardPhotoFiles } from '../../photos/operations/photoFiles';
 import { applyItemEdits } from './applyItemEdits';
@@ -15,12 +16,14 @@ export interface SaveItemInput {
   categoryId: string;
   /** The files of every photo must already be written. */
   values: FieldValues;
+  /** The values that the edit started from. A field that still equals them keeps its stored value. */
+  baseValues?: FieldValues;
 }
 
 /** Creates or edits an item, and returns its id. */
 export async function saveItem(
   context: OperationContext,
-  { itemId, categoryId, values }: SaveItemInput,
+  { itemId, categoryId, values, baseValues }: SaveItemInput,
 ): Promise<string> {
   const { database, services } = context;
   const now = services.clock.now();
@@ -32,9 +35,11 @@ export async function saveItem(
     return item.id;
   }
 
-  const changes = await database.runTransaction(async transaction =>
-    applyItemEdits(transaction, [{ item: await getItem(transaction, itemId), values }], now),
-  );
+  const changes = await database.runTransaction(async transaction => {
+    const item = await getItem(transaction, itemId);
+    const mergedValues = mergeValueEdits(item.values, baseValues ?? item.values, values);
+    return applyItemEdits(transaction, [{ item, values: mergedValues }], now);
+  });
   await discardPhotoFiles(
     context,
     changes.flatMap(change => diffPhotos(change).removedIds),

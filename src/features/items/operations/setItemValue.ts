@@ -22,7 +22,9 @@ export function setItemValue(
     const item = await getItem(transaction, itemId);
     const category = await getCategory(transaction, item.categoryId);
     const field = category.fields.find(({ id }) => id === fieldId);
-    if (field && validateItemValue(category, field, value)) {
+    // A value from the change log can predate a change of its field's type.
+    const hasOtherType = value !== null && value.type !== field?.type;
+    if (field && (hasOtherType || validateItemValue(category, field, value))) {
       throw new AppError('invalidValue', { label: field.label });
     }
     const values = replaceValue(item.values, fieldId, value);

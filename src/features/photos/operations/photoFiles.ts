@@ -6,6 +6,7 @@ import {
   getThumbnailPath,
 } from '../../../domain/photo';
 import { discardFiles } from '../../files/operations/discardFiles';
+import { runWithFreeSpace } from '../../files/operations/storage';
 import type { OperationContext } from '../../operationContext';
 
 export async function createPhotoDirectories({ services }: OperationContext): Promise<void> {
@@ -34,6 +35,24 @@ export async function writeResizedPhoto(
     throw error;
   }
   return { width, height };
+}
+
+/** Copies a photo and its thumbnail. After a failure, the caller discards the files of `copyId`. */
+export async function copyPhotoFiles(
+  context: OperationContext,
+  sourceId: string,
+  copyId: string,
+): Promise<void> {
+  const { fileSystem } = context.services;
+  for (const getPath of [getPhotoPath, getThumbnailPath]) {
+    const sourcePath = getPath(fileSystem.dataDirectory, sourceId);
+    if (!(await fileSystem.exists(sourcePath))) {
+      throw new AppError('photoUnreadable');
+    }
+    await runWithFreeSpace(context, await fileSystem.getFileSize(sourcePath), () =>
+      fileSystem.copyFile(sourcePath, getPath(fileSystem.dataDirectory, copyId)),
+    );
+  }
 }
 
 /** Call it only for photos without a row: after their deletion commits, or if it never existed. */

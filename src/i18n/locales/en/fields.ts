@@ -15,6 +15,7 @@ export const fields = {
     others: 'Other currencies',
   },
   addTag: 'Add tag {{tag}}',
+  searchTag: 'Search for {{tag}}',
   alert: {
     remindBefore: 'Remind me before, at {{time}}',
     onTheDay: 'On the day',
@@ -22,6 +23,7 @@ export const fields = {
     daysBefore_one: '{{count, number}} day before',
     daysBefore_other: '{{count, number}} days before',
     noReminder: 'No reminder',
+    reminders: 'Reminder at {{time}}: {{offsets}}',
     allPast: 'Every chosen time has already passed, so no reminder will be sent.',
     deniedTitle: 'Notifications are off',
     deniedMessage: 'Allow notifications for Keepist to get this reminder.',
