@@ -102,7 +102,6 @@ function checkBundle(platform: Platform): string {
     '--entry-file=index.js',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
-    `--sourcemap-sources-root=${PROJECT_ROOT}`,
   ]);
   const { sources } = readJson<{ sources: string[] }>(`${bundlePath}.map`);
   const sourcePaths = sources.map(source => source.replace(/^\//, ''));
