@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // Name prefixes of the packages that publish ES modules, JSX or Flow, which Babel must transform.
 const TRANSFORMED_PACKAGE_PREFIXES = [
   '@dr.pogodin',
@@ -50,5 +52,7 @@ module.exports = {
   projects: [logicProject, createPlatformProject('ios'), createPlatformProject('android')],
   // With an empty cache, the first render also transforms React Native's lazily required modules.
   testTimeout: 180_000,
+  // Together these bound the memory of a run: a worker over the limit restarts between files.
+  maxWorkers: Math.min(availableParallelism(), 4),
   workerIdleMemoryLimit: '1GB',
 };
