@@ -1,1 +1,27 @@
-export const trash = {};
+export const trash = {
+  title: 'Trash',
+  deletedOn: 'Deleted {{day}}',
+  daysLeft_one: '{{count, number}} day left',
+  daysLeft_other: '{{count, number}} days left',
+  expired: 'Deleting soon',
+  restore: 'Restore',
+  restoreNamed: 'Restore {{title}}',
+  deletePermanently: 'Delete permanently',
+  emptyTrash: 'Empty Trash',
+  retention: 'Items in Trash are deleted permanently after {{days, number}} days.',
+  noItems: 'Trash is empty',
+  deleteTitle: 'Delete permanently?',
+  emptyTrashTitle: 'Empty Trash?',
+  deleteMessage_one:
+    '{{count, number}} item will be deleted permanently, with its photos and history. This can’t be undone.',
+  deleteMessage_other:
+    '{{count, number}} items will be deleted permanently, with their photos and history. This can’t be undone.',
+  deleting: 'Deleting…',
+  restoring: 'Restoring…',
+  moved_one: '{{count, number}} item moved to Trash',
+  moved_other: '{{count, number}} items moved to Trash',
+  restored_one: '{{count, number}} item restored',
+  restored_other: '{{count, number}} items restored',
+  deleted_one: '{{count, number}} item deleted permanently',
+  deleted_other: '{{count, number}} items deleted permanently',
+};
