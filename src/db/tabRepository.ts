@@ -34,3 +34,7 @@ export async function writeTab(transaction: Transaction, tab: SavedTab): Promise
     ['sort_order'],
   );
 }
+
+export async function deleteTabRow(executor: Executor, tabId: string): Promise<void> {
+  await executor.execute(sql`DELETE FROM saved_tab WHERE uuid = ${tabId}`);
+}
