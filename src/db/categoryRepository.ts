@@ -43,6 +43,21 @@ export async function getCategory(executor: Executor, categoryId: string): Promi
   return getCategoryById(await listCategories(executor, [categoryId]), categoryId);
 }
 
+/** Returns the number of active items by category id. */
+export async function countItemsByCategory(executor: Executor): Promise<Record<string, number>> {
+  const rows = await executor.execute<{ uuid: string; count: number }>(
+    sql`SELECT uuid,
+        (SELECT COUNT(*) FROM item WHERE category_id = category.id AND deleted_at IS NULL) AS count
+      FROM category`,
+  );
+  return Object.fromEntries(rows.map(row => [row.uuid, row.count]));
+}
+
+/** Deletes a category with its fields. A foreign key makes it fail while the category has items. */
+export async function deleteCategoryRow(executor: Executor, categoryId: string): Promise<void> {
+  await executor.execute(sql`DELETE FROM category WHERE uuid = ${categoryId}`);
+}
+
 /**
  * Inserts a category last, or updates it in place. A stored field that `category` lacks is deleted
  * with its values. Call `refreshCategoryItems` after a change that affects derived rows.

@@ -1,3 +1,8 @@
 import type { FeatureRoutes } from '../../navigation/types';
+import { CategoriesScreen } from './screens/CategoriesScreen';
+import { CategoryEditorScreen } from './screens/CategoryEditorScreen';
 
-export const categoriesRoutes: FeatureRoutes = {};
+export const categoriesRoutes: FeatureRoutes = {
+  Categories: CategoriesScreen,
+  CategoryEditor: CategoryEditorScreen,
+};

@@ -11,6 +11,17 @@ export const templates = {
     measurements: 'Measurements',
     collections: 'Collections',
   },
+  descriptions: {
+    purchases: 'Prices, shops and return dates',
+    belongings: 'Where things are and who has them',
+    books: 'Authors, reading status and ratings',
+    food: 'Expiry dates and what’s in stock',
+    medicine: 'Dosage, expiry and what’s left',
+    electronics: 'Warranties and serial numbers',
+    clothing: 'Brands, sizes and seasons',
+    measurements: 'Weight and length over time',
+    collections: 'Series, condition and value',
+  },
   fields: {
     title: 'Title',
     name: 'Name',

@@ -14,6 +14,17 @@ export const templates: Translation<typeof english> = {
     measurements: '測定',
     collections: 'コレクション',
   },
+  descriptions: {
+    purchases: '価格、ショップ、返品期限',
+    belongings: '置き場所と貸した相手',
+    books: '著者、読書状況、評価',
+    food: '期限と在庫',
+    medicine: '用法・用量、期限、残量',
+    electronics: '保証期限とシリアル番号',
+    clothing: 'ブランド、サイズ、季節',
+    measurements: '重さや長さの変化',
+    collections: 'シリーズ、状態、推定価値',
+  },
   fields: {
     title: 'タイトル',
     name: '名前',

@@ -14,6 +14,17 @@ export const templates: Translation<typeof english> = {
     measurements: '측정',
     collections: '수집품',
   },
+  descriptions: {
+    purchases: '가격, 구매처, 반품 기한',
+    belongings: '물건의 위치와 빌려 간 사람',
+    books: '저자, 독서 상태, 평점',
+    food: '유효기한과 남은 수량',
+    medicine: '복용법, 유효기한, 남은 수량',
+    electronics: '보증 기간과 일련번호',
+    clothing: '브랜드, 사이즈, 계절',
+    measurements: '무게와 길이의 변화',
+    collections: '시리즈, 상태, 예상 가치',
+  },
   fields: {
     title: '제목',
     name: '이름',
