@@ -29,6 +29,11 @@ export type ItemFilter =
   | { kind: 'trash' }
   | { kind: 'conditions'; matchMode: MatchMode; conditions: Condition[]; today: CalendarDay };
 
+export function getCategoryFilter(categoryId: string, today: CalendarDay): ItemFilter {
+  const conditions: Condition[] = [{ operator: 'inCategory', categoryId }];
+  return { kind: 'conditions', matchMode: 'all', conditions, today };
+}
+
 export interface ItemQuery {
   filter: ItemFilter;
   sort: ItemSort;

@@ -4,6 +4,7 @@ export const MAX_TITLE_LENGTH = 120;
 /** Applies to field labels, units, dropdown choices and tags. */
 export const MAX_LABEL_LENGTH = 120;
 export const MAX_TEXT_LENGTH = 50_000;
+export const MAX_SEARCH_LENGTH = 100;
 
 export const MAX_FIELD_COUNT = 100;
 export const MAX_CARD_FIELD_COUNT = 2;

@@ -5,9 +5,9 @@ import { csvRoutes } from '../features/csv/routes';
 import { galleryRoutes } from '../features/gallery/routes';
 import { historyRoutes } from '../features/history/routes';
 import { homeRoutes } from '../features/home/routes';
+import { itemListRoutes } from '../features/itemList/routes';
 import { itemsRoutes } from '../features/items/routes';
 import { searchRoutes } from '../features/search/routes';
-import { selectionRoutes } from '../features/selection/routes';
 import { settingsRoutes } from '../features/settings/routes';
 import { statisticsRoutes } from '../features/statistics/routes';
 import { tabsRoutes } from '../features/tabs/routes';
@@ -21,9 +21,9 @@ export const registeredRoutes: FeatureRoutes = {
   ...galleryRoutes,
   ...historyRoutes,
   ...homeRoutes,
+  ...itemListRoutes,
   ...itemsRoutes,
   ...searchRoutes,
-  ...selectionRoutes,
   ...settingsRoutes,
   ...statisticsRoutes,
   ...tabsRoutes,

@@ -1,1 +1,16 @@
-export const selection = {};
+export const selection = {
+  prompt: 'Select items',
+  selectNone: 'None',
+  exportPdf: 'Export PDF',
+  move: 'Move',
+  addTag: 'Add tag',
+  tagsFooter_one: 'Applies to {{count, number}} item. The tags it already has stay.',
+  tagsFooter_other: 'Applies to {{count, number}} items. The tags they already have stay.',
+  addField: 'Add a tags field',
+  addFieldFooter: 'A category needs a tags field before its items can be tagged.',
+  skippedFooter_one: '{{count, number}} item will be skipped, because it has no tags field.',
+  skippedFooter_other: '{{count, number}} items will be skipped, because they have no tags field.',
+  addingTags: 'Adding tags…',
+  tagged_one: '{{count, number}} item tagged',
+  tagged_other: '{{count, number}} items tagged',
+};

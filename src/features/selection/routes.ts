@@ -1,3 +1,0 @@
-import type { FeatureRoutes } from '../../navigation/types';
-
-export const selectionRoutes: FeatureRoutes = {};
