@@ -20,3 +20,6 @@ export const customStatisticSchema = z.object({
 });
 
 export type CustomStatistic = z.infer<typeof customStatisticSchema>;
+export type Aggregation = CustomStatistic['aggregation'];
+export type Grouping = CustomStatistic['grouping'];
+export type ChartType = CustomStatistic['chart'];

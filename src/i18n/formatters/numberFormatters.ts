@@ -20,7 +20,7 @@ const COMPACT_UNITS: Record<Language, UnitSystem> = {
   ko: { base: 10_000, suffixes: ['', '만', '억', '조'] },
   ja: { base: 10_000, suffixes: ['', '万', '億', '兆'] },
 };
-const COMPACT_SIGNIFICANT_DIGITS = 4;
+export const COMPACT_SIGNIFICANT_DIGITS = 4;
 
 const BYTE_UNITS: UnitSystem = { base: 1000, suffixes: [' B', ' KB', ' MB', ' GB', ' TB'] };
 const BYTE_SIGNIFICANT_DIGITS = 3;

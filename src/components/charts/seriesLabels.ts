@@ -1,0 +1,58 @@
+import {
+  coversWholeMonths,
+  coversWholeYears,
+  type TimeBucket,
+} from '../../domain/statistics/dayRange';
+import type { Measure } from '../../domain/statistics/measure';
+import type { Period } from '../../domain/statistics/period';
+import type { Bucket } from '../../domain/statistics/series';
+import type { Formatters } from '../../i18n/createFormatters';
+import type { Localization } from '../../i18n/createLocalization';
+
+const NO_VALUE_TEXT = '–';
+
+export type ChartLocalization = Pick<Localization, 't' | 'formatters'>;
+
+export function formatMeasure(
+  value: bigint | null,
+  measure: Measure,
+  formatters: Formatters,
+): string {
+  if (value === null) {
+    return NO_VALUE_TEXT;
+  }
+  switch (measure.kind) {
+    case 'count':
+      return formatters.formatCount(Number(value));
+    case 'amount':
+      return formatters.formatAmount(value, measure.currency);
+    case 'number':
+      return formatters.formatNumber(value, measure.unit);
+  }
+}
+
+export function formatChange(
+  change: bigint | null,
+  measure: Measure,
+  formatters: Formatters,
+): string {
+  const isIncrease = change !== null && change > 0n;
+  return (isIncrease ? '+' : '') + formatMeasure(change, measure, formatters);
+}
+
+/** A part of a month or year is named by its days. */
+export function formatPeriod(period: Period | TimeBucket, formatters: Formatters): string {
+  if (period.unit === 'year' && coversWholeYears(period)) {
+    return formatters.formatYear(period.start);
+  }
+  if (period.unit === 'month' && coversWholeMonths(period)) {
+    return formatters.formatMonthYear(period.start);
+  }
+  return formatters.formatDayRange(period.start, period.end);
+}
+
+export function formatBucket(bucket: Bucket, { t, formatters }: ChartLocalization): string {
+  return bucket.unit === 'tag'
+    ? (bucket.tag ?? t('charts.untagged'))
+    : formatPeriod(bucket, formatters);
+}

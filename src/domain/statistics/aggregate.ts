@@ -1,0 +1,68 @@
+import type { Aggregation } from '../customStatistic';
+import { splitDecimal } from '../decimal';
+import { getScale, getUsualDecimalCount, type Measure } from './measure';
+
+/** Summarizes scaled values. Unlike an average, it can be merged with another without error. */
+export interface Aggregate {
+  count: number;
+  sum: bigint;
+  min: number;
+  max: number;
+}
+
+const EMPTY_AGGREGATE: Aggregate = { count: 0, sum: 0n, min: Infinity, max: -Infinity };
+
+export function mergeAggregates(aggregates: readonly Aggregate[]): Aggregate {
+  return aggregates.reduce(
+    (merged, { count, sum, min, max }) => ({
+      count: merged.count + count,
+      sum: merged.sum + sum,
+      min: Math.min(merged.min, min),
+      max: Math.max(merged.max, max),
+    }),
+    EMPTY_AGGREGATE,
+  );
+}
+
+/** Without values, a count and a sum are 0, and the other aggregations are null. */
+export function applyAggregation(
+  aggregation: Aggregation,
+  aggregates: readonly Aggregate[],
+  measure: Measure,
+): bigint | null {
+  const aggregate = mergeAggregates(aggregates);
+  const isEmpty = aggregate.count === 0;
+  switch (aggregation) {
+    case 'count':
+      return BigInt(aggregate.count);
+    case 'sum':
+      return aggregate.sum;
+    case 'average':
+      return isEmpty ? null : computeAverage(aggregate, measure);
+    case 'min':
+      return isEmpty ? null : BigInt(aggregate.min);
+    case 'max':
+      return isEmpty ? null : BigInt(aggregate.max);
+  }
+}
+
+/**
+ * Rounds half away from zero to the measure's usual decimals, or to those of `sum`, `min` or `max`
+ * if they have more, so that the average never leaves the range of the values.
+ */
+export function computeAverage({ count, sum, min, max }: Aggregate, measure: Measure): bigint {
+  const scale = getScale(measure);
+  const decimalCount = Math.max(
+    getUsualDecimalCount(measure),
+    ...[sum, min, max].map(value => splitDecimal(value, scale).fractionDigits.length),
+  );
+  const step = BigInt(10 ** (scale - decimalCount));
+  const divisor = BigInt(count) * step;
+  const sign = sum < 0n ? -1n : 1n;
+  // BigInt division truncates toward zero, so half of the divisor is added first.
+  return ((2n * sum + sign * divisor) / (2n * divisor)) * step;
+}
+
+export function compareDescending(first: bigint | null, second: bigint | null): number {
+  return Number((second ?? 0n) - (first ?? 0n));
+}
