@@ -1,11 +1,7 @@
 export const home = {
   addItem: 'Add item',
   upcoming: 'Upcoming alerts',
-  manageTabs: 'Manage tabs',
   gallery: 'Photo gallery',
-  newTab: 'New tab',
-  editTab: 'Edit tab',
-  deleteTab: 'Delete tab',
   welcome: {
     message: 'Create a category to start',
     createCategory: 'Create category',

@@ -4,11 +4,7 @@ import type { home as english } from '../en/home';
 export const home: Translation<typeof english> = {
   addItem: 'アイテムを追加',
   upcoming: '今後の通知',
-  manageTabs: 'タブを管理',
   gallery: '写真ギャラリー',
-  newTab: '新しいタブ',
-  editTab: 'タブを編集',
-  deleteTab: 'タブを削除',
   welcome: {
     message: 'カテゴリを作成して始めましょう',
     createCategory: 'カテゴリを作成',

@@ -4,11 +4,7 @@ import type { home as english } from '../en/home';
 export const home: Translation<typeof english> = {
   addItem: '항목 추가',
   upcoming: '예정된 알림',
-  manageTabs: '탭 관리',
   gallery: '사진 갤러리',
-  newTab: '새 탭',
-  editTab: '탭 편집',
-  deleteTab: '탭 삭제',
   welcome: {
     message: '카테고리를 만들어 시작해 보세요',
     createCategory: '카테고리 만들기',
