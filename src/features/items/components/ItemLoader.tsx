@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +9,7 @@ import type { Category } from '../../../domain/category';
 import type { ItemDetail } from '../../../domain/item';
 import { useCategories } from '../../../store/useCategories';
 import { useGetItemDetailQuery } from '../api';
+import { useLeaveScreen } from '../hooks/useLeaveScreen';
 
 export interface LoadedItem {
   item: ItemDetail;
@@ -46,7 +46,7 @@ export function ItemLoader({ itemId, children }: ItemLoaderProps) {
 
 function MissingItemState() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const leaveScreen = useLeaveScreen();
   return (
     <ScrollScreen>
       <EmptyState
@@ -55,7 +55,7 @@ function MissingItemState() {
         message={t('items.missing.message')}
         action={{
           label: t('items.missing.goBack'),
-          onPress: () => navigation.isFocused() && navigation.goBack(),
+          onPress: leaveScreen,
         }}
       />
     </ScrollScreen>

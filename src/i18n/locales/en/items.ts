@@ -39,8 +39,6 @@ export const items = {
     daysLeft_one: 'It will be deleted permanently in {{count, number}} day.',
     daysLeft_other: 'It will be deleted permanently in {{count, number}} days.',
     expired: 'It will be deleted permanently the next time Keepist starts.',
-    restore: 'Restore',
-    deletePermanently: 'Delete permanently',
   },
   missing: {
     title: 'Item not found',

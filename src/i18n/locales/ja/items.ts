@@ -39,8 +39,6 @@ export const items: Translation<typeof english> = {
     title: 'このアイテムはゴミ箱にあります',
     daysLeft_other: '{{count, number}}日後に完全に削除されます。',
     expired: '次にKeepistを起動したときに完全に削除されます。',
-    restore: '復元',
-    deletePermanently: '完全に削除',
   },
   missing: {
     title: 'アイテムが見つかりません',

@@ -39,8 +39,6 @@ export const items: Translation<typeof english> = {
     title: '휴지통에 있는 항목이에요',
     daysLeft_other: '{{count, number}}일 후에 영구 삭제돼요.',
     expired: '다음에 Keepist를 실행하면 영구 삭제돼요.',
-    restore: '복원',
-    deletePermanently: '영구 삭제',
   },
   missing: {
     title: '항목을 찾을 수 없어요',

@@ -1,0 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
+
+/** Returns a function that goes back, unless the user has already left the screen. */
+export function useLeaveScreen(): () => void {
+  const navigation = useNavigation();
+  return () => {
+    if (navigation.isFocused()) navigation.goBack();
+  };
+}
