@@ -1,7 +1,7 @@
 import type { CustomStatistic } from '../domain/customStatistic';
 import type { Executor, Transaction } from './database';
 import { upsertRows } from './insertRows';
-import { sql } from './sql';
+import { buildListSql, sql } from './sql';
 
 /** Returns the statistics in the order of their creation. */
 export function listCustomStatistics(executor: Executor): Promise<CustomStatistic[]> {
@@ -30,4 +30,13 @@ export function writeCustomStatistic(
     ],
     rows: [[id, name, categoryId, fieldId, aggregation, grouping, chart, updatedAt]],
   });
+}
+
+export async function deleteCustomStatisticRows(
+  executor: Executor,
+  statisticIds: readonly string[],
+): Promise<void> {
+  await executor.execute(
+    sql`DELETE FROM custom_statistic WHERE uuid IN ${buildListSql(statisticIds)}`,
+  );
 }

@@ -10,7 +10,7 @@ export interface Aggregate {
   max: number;
 }
 
-const EMPTY_AGGREGATE: Aggregate = { count: 0, sum: 0n, min: Infinity, max: -Infinity };
+export const EMPTY_AGGREGATE: Aggregate = { count: 0, sum: 0n, min: Infinity, max: -Infinity };
 
 export function mergeAggregates(aggregates: readonly Aggregate[]): Aggregate {
   return aggregates.reduce(

@@ -1,9 +1,9 @@
 import type { CalendarDay } from '../calendarDay';
 import { groupBy } from '../collections';
 import type { Aggregation } from '../customStatistic';
-import { type Aggregate, applyAggregation, compareDescending } from './aggregate';
+import { type Aggregate, applyAggregation, compareDescending, EMPTY_AGGREGATE } from './aggregate';
 import { listTimeBuckets, type TimeBucket, type TimeGrouping } from './dayRange';
-import type { Measure } from './measure';
+import { COUNT_MEASURE, type Measure } from './measure';
 
 /** The number of tag names that fit under a chart on a narrow phone. */
 const MAX_CHART_TAG_COUNT = 6;
@@ -36,6 +36,8 @@ export interface SummarizedSeries extends Series {
 export interface TimeAggregate extends Aggregate {
   bucketStart: CalendarDay;
 }
+
+export type BucketCount = Pick<TimeAggregate, 'bucketStart' | 'count'>;
 
 export interface TagAggregate extends Aggregate {
   tag: string | null;
@@ -71,6 +73,14 @@ export function buildTimeSeries(
     })),
     overallValue: applyAggregation(aggregation, aggregates, measure),
   };
+}
+
+export function buildCountSeries(
+  counts: readonly BucketCount[],
+  grouping: TimeGrouping,
+): SummarizedSeries {
+  const aggregates = counts.map(bucketCount => ({ ...EMPTY_AGGREGATE, ...bucketCount }));
+  return buildTimeSeries(aggregates, grouping, 'count', COUNT_MEASURE);
 }
 
 export function buildTagPoints(

@@ -1,0 +1,42 @@
+import type { TimeGrouping } from '../../domain/statistics/dayRange';
+import type { BucketCount } from '../../domain/statistics/series';
+import { type Executor, selectCount } from '../database';
+import { type Sql, sql } from '../sql';
+import { buildBucketStartSql } from './aggregateSql';
+import { IS_ITEM_ACTIVE } from './filterSql';
+
+/** `rowsSql` selects a `day` column. */
+function countByTime(
+  executor: Executor,
+  rowsSql: Sql,
+  grouping: TimeGrouping,
+): Promise<BucketCount[]> {
+  const { start, end } = grouping.range;
+  // The inner grouping follows the index, so only one row per day is sorted.
+  return executor.execute<BucketCount>(
+    sql`SELECT ${buildBucketStartSql(grouping)} AS bucketStart, SUM(count) AS count
+      FROM (
+        SELECT day, COUNT(*) AS count FROM (${rowsSql})
+        WHERE day BETWEEN ${start} AND ${end} GROUP BY day
+      )
+      GROUP BY bucketStart`,
+  );
+}
+
+export function countItemsAdded(
+  executor: Executor,
+  grouping: TimeGrouping,
+): Promise<BucketCount[]> {
+  const itemsSql = sql`SELECT created_day AS day FROM item WHERE deleted_at IS NULL`;
+  return countByTime(executor, itemsSql, grouping);
+}
+
+export function countEntries(executor: Executor, grouping: TimeGrouping): Promise<BucketCount[]> {
+  const entriesSql = sql`SELECT day FROM repeat_entry WHERE ${IS_ITEM_ACTIVE}`;
+  return countByTime(executor, entriesSql, grouping);
+}
+
+export async function hasActiveItems(executor: Executor): Promise<boolean> {
+  const statement = sql`SELECT EXISTS (SELECT 1 FROM item WHERE deleted_at IS NULL) AS count`;
+  return (await selectCount(executor, statement)) > 0;
+}

@@ -1,0 +1,48 @@
+import type { ValueFilter } from '../../db/statistics/filterSql';
+import { listItemsWithValues } from '../../db/statistics/trendRepository';
+import { baseApi } from '../../store/baseApi';
+import { toQueryFn } from '../../store/toQueryFn';
+import { deleteStatistic, restoreStatistic } from './operations/deleteStatistic';
+import { getStatisticsReport } from './operations/getStatisticsReport';
+import { previewStatistic } from './operations/previewStatistic';
+import { saveStatistic } from './operations/saveStatistic';
+
+const statisticsApi = baseApi.injectEndpoints({
+  endpoints: build => ({
+    getStatisticsReport: build.query({
+      queryFn: toQueryFn(getStatisticsReport),
+      providesTags: ['Categories', 'Items', 'Settings', 'Statistics'],
+    }),
+    previewStatistic: build.query({
+      queryFn: toQueryFn(previewStatistic),
+      providesTags: ['Categories', 'Items', 'Settings'],
+    }),
+    listTrendItems: build.query({
+      queryFn: toQueryFn(({ database }, filter: ValueFilter) =>
+        listItemsWithValues(database, filter),
+      ),
+      providesTags: ['Items'],
+    }),
+    saveStatistic: build.mutation({
+      queryFn: toQueryFn(saveStatistic),
+      invalidatesTags: ['Statistics'],
+    }),
+    deleteStatistic: build.mutation({
+      queryFn: toQueryFn(deleteStatistic),
+      invalidatesTags: ['Statistics'],
+    }),
+    restoreStatistic: build.mutation({
+      queryFn: toQueryFn(restoreStatistic),
+      invalidatesTags: ['Statistics'],
+    }),
+  }),
+});
+
+export const {
+  useGetStatisticsReportQuery,
+  usePreviewStatisticQuery,
+  useListTrendItemsQuery,
+  useSaveStatisticMutation,
+  useDeleteStatisticMutation,
+  useRestoreStatisticMutation,
+} = statisticsApi;

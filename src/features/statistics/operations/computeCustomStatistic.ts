@@ -1,0 +1,103 @@
+import { aggregateByTag, aggregateByTime } from '../../../db/statistics/aggregateRepository';
+import type { ValueFilter } from '../../../db/statistics/filterSql';
+import type { Aggregation } from '../../../domain/customStatistic';
+import type { Field } from '../../../domain/field';
+import { applyAggregation } from '../../../domain/statistics/aggregate';
+import {
+  type CurrencyGroup,
+  filterByCurrency,
+  listCurrencies,
+} from '../../../domain/statistics/currencyGroups';
+import type { TimeUnit } from '../../../domain/statistics/dayRange';
+import { resolveDefinition, type StatisticDefinition } from '../../../domain/statistics/definition';
+import {
+  COUNT_MEASURE,
+  getCurrency,
+  getMeasure,
+  isNumericField,
+  type Measure,
+} from '../../../domain/statistics/measure';
+import type { StatisticResult } from '../../../domain/statistics/report';
+import {
+  buildTagPoints,
+  buildTimeSeries,
+  type SummarizedSeries,
+} from '../../../domain/statistics/series';
+import type { StatisticsScope } from './statisticsScope';
+
+interface FieldScope extends StatisticsScope {
+  field: Field;
+  aggregation: Aggregation;
+}
+
+export async function computeCustomStatistic(
+  scope: StatisticsScope,
+  definition: StatisticDefinition,
+): Promise<StatisticResult> {
+  const resolution = resolveDefinition(definition, scope.categories);
+  if (resolution.problem !== null) {
+    return resolution;
+  }
+  const fieldScope = { ...scope, field: resolution.field, aggregation: definition.aggregation };
+  const seriesList =
+    definition.grouping === 'tag'
+      ? await computeTagSeries(fieldScope)
+      : await computeTimeSeries(fieldScope, definition.grouping);
+  return { ...resolution, seriesList };
+}
+
+async function computeTimeSeries(scope: FieldScope, unit: TimeUnit): Promise<SummarizedSeries[]> {
+  const { executor, aggregation } = scope;
+  const grouping = { ...scope.grouping, unit };
+  const buckets = await readBothSources(scope, filter =>
+    aggregateByTime(executor, filter, grouping),
+  );
+  return listMeasures(scope, buckets).map(measure => {
+    const measureBuckets = filterByCurrency(buckets, getCurrency(measure));
+    return buildTimeSeries(measureBuckets, grouping, aggregation, measure);
+  });
+}
+
+async function computeTagSeries(scope: FieldScope): Promise<SummarizedSeries[]> {
+  const { executor, aggregation, grouping } = scope;
+  const tags = await readBothSources(scope, filter => aggregateByTag(executor, filter));
+  // A value can be under several tags, so the overall value cannot be derived from them.
+  const buckets = await readBothSources(scope, filter =>
+    aggregateByTime(executor, filter, grouping),
+  );
+  return listMeasures(scope, buckets).map(measure => {
+    const currency = getCurrency(measure);
+    return {
+      measure,
+      points: buildTagPoints(filterByCurrency(tags, currency), aggregation, measure),
+      overallValue: applyAggregation(aggregation, filterByCurrency(buckets, currency), measure),
+    };
+  });
+}
+
+async function readBothSources<Row>(
+  { field, range }: FieldScope,
+  readRows: (filter: ValueFilter) => Promise<Row[]>,
+): Promise<Row[]> {
+  const itemRows = await readRows({ source: 'items', fields: [field], range });
+  const entryRows = await readRows({ source: 'entries', fields: [field], range });
+  return [...itemRows, ...entryRows];
+}
+
+/** A count has no currency. Amounts have one measure each, or the default one if there are none. */
+function listMeasures(
+  { field, aggregation, defaultCurrency }: FieldScope,
+  groups: CurrencyGroup[],
+): Measure[] {
+  if (aggregation === 'count' || !isNumericField(field)) {
+    return [COUNT_MEASURE];
+  }
+  if (field.type === 'number') {
+    return [getMeasure(field, null)];
+  }
+  const currencies =
+    groups.length > 0
+      ? listCurrencies(groups, defaultCurrency)
+      : [field.options.currency ?? defaultCurrency];
+  return currencies.map(currency => getMeasure(field, currency));
+}
