@@ -3,6 +3,8 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
 import type { Condition, MatchMode } from '../domain/condition';
+import type { CustomStatistic } from '../domain/customStatistic';
+import type { Period } from '../domain/statistics/period';
 
 /** The first and only screen of each bottom tab's stack. */
 export type TabRootParamList = {
@@ -42,7 +44,7 @@ export type ModalParamList = {
     | { tabId?: string; initial?: { name: string; matchMode: MatchMode; conditions: Condition[] } }
     | undefined;
   MoveItems: { itemIds: string[] };
-  StatisticBuilder: { statisticId?: string } | undefined;
+  StatisticBuilder: { period: Period; statistic?: CustomStatistic };
   BackupExport: undefined;
   BackupRestore: undefined;
   CsvImport: undefined;

@@ -1,9 +1,9 @@
+import type { DayRange } from '../../domain/statistics/dayRange';
 import type { TrendItem, ValueSource } from '../../domain/statistics/report';
 import { type Executor, selectCount, selectIds } from '../database';
 import { buildRowIdSql } from '../rowIds';
 import { type Sql, sql } from '../sql';
 import { buildValuesSql, IS_ACTIVE_NUMBER, VALUE_TABLES, type ValueFilter } from './filterSql';
-import type { DayRange } from '../../domain/statistics/dayRange';
 
 /** Bounds the time that choosing a default field takes. */
 const SAMPLE_SIZE = 100;

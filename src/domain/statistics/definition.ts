@@ -1,5 +1,5 @@
 import { type Category, getTitleField } from '../category';
-import type { Aggregation, CustomStatistic } from '../customStatistic';
+import type { Aggregation, CustomStatistic, Grouping } from '../customStatistic';
 import type { Field } from '../field';
 import { isNumericField } from './measure';
 
@@ -30,21 +30,28 @@ export function canAggregate(field: Field, aggregation: Aggregation): boolean {
   return aggregation === 'count' ? field.type !== 'photo' : isNumericField(field);
 }
 
-/** Counting the title field counts the category's items. */
-export function getDefaultField(category: Category): Field {
-  return category.fields.find(isNumericField) ?? getTitleField(category);
+/** Sums the first number or amount field, or else counts the title field, and so the items. */
+export function createDefinition(category: Category, grouping: Grouping): StatisticDefinition {
+  const field = category.fields.find(isNumericField) ?? getTitleField(category);
+  const aggregation = isNumericField(field) ? 'sum' : 'count';
+  return { categoryId: category.id, fieldId: field.id, aggregation, grouping };
 }
 
-/** Keeps `aggregation` if the field supports it, and otherwise counts. */
-export function selectField(
-  { category, field }: CategoryField,
-  aggregation: Aggregation,
-): Omit<StatisticDefinition, 'grouping'> {
-  return {
-    categoryId: category.id,
-    fieldId: field.id,
-    aggregation: canAggregate(field, aggregation) ? aggregation : 'count',
-  };
+export function changeCategory(
+  definition: StatisticDefinition,
+  category: Category,
+): StatisticDefinition {
+  return category.id === definition.categoryId
+    ? definition
+    : createDefinition(category, definition.grouping);
+}
+
+/** Keeps the aggregation if `field` supports it, and otherwise counts. */
+export function changeField(definition: StatisticDefinition, field: Field): StatisticDefinition {
+  const aggregation = canAggregate(field, definition.aggregation)
+    ? definition.aggregation
+    : 'count';
+  return { ...definition, fieldId: field.id, aggregation };
 }
 
 export function resolveDefinition(

@@ -1,5 +1,5 @@
-import { aggregateByTime, type FieldAggregate } from '../../../db/statistics/aggregateRepository';
 import type { Executor } from '../../../db/database';
+import { aggregateByTime, type FieldAggregate } from '../../../db/statistics/aggregateRepository';
 import type { ValueFilter } from '../../../db/statistics/filterSql';
 import {
   findBoundaryValue,

@@ -1,0 +1,6 @@
+import { getFirstWeekday, type Weekday } from '../../../domain/statistics/firstWeekday';
+import { useLocaleInfo } from '../../../store/useLocaleInfo';
+
+export function useFirstWeekday(): Weekday {
+  return getFirstWeekday(useLocaleInfo().regionCode);
+}

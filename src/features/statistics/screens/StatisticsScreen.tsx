@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import { Header } from '../../../components/screens/Header';
+import type { HeaderAction } from '../../../components/screens/HeaderActions';
+import { Screen } from '../../../components/screens/Screen';
+import { useScrollProps } from '../../../components/screens/useScrollProps';
+import { QueryContent } from '../../../components/states/QueryContent';
+import type { ScreenProps } from '../../../navigation/types';
+import { useCategories } from '../../../store/useCategories';
+import { ActivitySection, ActivityTiles } from '../components/Activity';
+import { CustomStatisticsSection } from '../components/CustomStatisticsSection';
+import { NoItemsState } from '../components/NoItemsState';
+import { PeriodSelector } from '../components/PeriodSelector';
+import { TotalsSection } from '../components/TotalsSection';
+import { TrendSection } from '../components/TrendSection';
+import { useScrollToAddedStatistic } from '../hooks/useScrollToAddedStatistic';
+import { useStatistics } from '../hooks/useStatistics';
+
+export function StatisticsScreen({ navigation }: ScreenProps<'Statistics'>) {
+  const { t } = useTranslation();
+  const hasCategories = useCategories().length > 0;
+  const { statisticsQuery, reportQuery, selectPeriod, selectTrend } = useStatistics();
+  const { period, trendSelection } = statisticsQuery;
+  const scrollProps = useScrollProps();
+  const scrollToAddedProps = useScrollToAddedStatistic(
+    reportQuery.data?.customStatistics.map(({ statistic }) => statistic.id),
+  );
+
+  function openBuilder() {
+    navigation.navigate('StatisticBuilder', { period });
+  }
+
+  const headerActions: HeaderAction[] = [
+    {
+      icon: 'plus',
+      label: t('statistics.custom.new'),
+      isDisabled: !hasCategories,
+      onPress: openBuilder,
+    },
+  ];
+
+  return (
+    <Screen>
+      <ScrollView {...scrollProps} {...scrollToAddedProps}>
+        <QueryContent query={reportQuery}>
+          {report => (
+            <>
+              {report.hasItems ? (
+                <>
+                  <PeriodSelector period={period} onChange={selectPeriod} />
+                  <ActivityTiles report={report} />
+                  <TotalsSection report={report} />
+                  <TrendSection report={report} selection={trendSelection} onChange={selectTrend} />
+                  <ActivitySection report={report} />
+                </>
+              ) : (
+                <NoItemsState />
+              )}
+              {(report.hasItems || report.customStatistics.length > 0) && (
+                <CustomStatisticsSection report={report} onCreate={openBuilder} />
+              )}
+            </>
+          )}
+        </QueryContent>
+      </ScrollView>
+      <Header title={t('navigation.tabs.Statistics')} right={headerActions} />
+    </Screen>
+  );
+}
