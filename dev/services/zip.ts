@@ -145,10 +145,11 @@ export function createZip(fileSystem: FileSystem): Zip {
     },
     async extractArchive(archivePath, outputDirectory, entryNames) {
       context.isCancelled = false;
-      const selectedNames = entryNames && new Set(entryNames);
+      const isSelected = ({ name }: CentralHeader) =>
+        entryNames?.some(selected => name === selected || name.startsWith(`${selected}/`)) ?? true;
       const headers = await readCentralDirectory(fileSystem, archivePath);
       await fileSystem.createDirectory(outputDirectory);
-      for (const header of headers.filter(({ name }) => selectedNames?.has(name) ?? true)) {
+      for (const header of headers.filter(isSelected)) {
         await extractEntry(context, archivePath, header, outputDirectory);
       }
     },

@@ -12,7 +12,10 @@ export interface Zip {
   createArchive(sourceDirectory: string, archivePath: string): Promise<void>;
   /** Rejects if the file is not a complete zip archive. */
   listEntries(archivePath: string): Promise<ZipEntry[]>;
-  /** Extracts the entries in `entryNames`, or every entry if it is omitted. */
+  /**
+   * Extracts the entries in `entryNames`, or every entry if it is omitted. The name of a directory
+   * selects its contents. The native library compares every entry with every name.
+   */
   extractArchive(
     archivePath: string,
     outputDirectory: string,
