@@ -8,16 +8,16 @@ import { cleanText } from './text';
 import { validateRequiredText, type ValidationIssue } from './validation';
 
 /** A tab while it is edited: its name is exactly as typed, and it can lack conditions. */
-export type TabDraft = Omit<SavedTab, 'updatedAt'>;
+export type TabDraft = SavedTab;
 
-export function createTabDraft(initial?: Partial<TabDraft>): TabDraft {
+export function createTabDraft(now: number): TabDraft {
   return {
     id: createId(),
     name: '',
     matchMode: 'all',
     conditions: [],
     sort: DEFAULT_SORT,
-    ...initial,
+    updatedAt: now,
   };
 }
 
@@ -30,15 +30,5 @@ export function isTabDraftValid(draft: TabDraft, categories: readonly Category[]
     validateTabName(draft.name) === null &&
     draft.conditions.length > 0 &&
     !isTabBroken(draft, categories)
-  );
-}
-
-/** Returns the categories whose items can match the conditions. */
-export function listTabCategories(
-  { conditions }: Pick<TabDraft, 'conditions'>,
-  categories: readonly Category[],
-): Category[] {
-  return categories.filter(({ id }) =>
-    conditions.some(({ categoryId }) => categoryId === null || categoryId === id),
   );
 }

@@ -3,6 +3,7 @@ import { listTabs } from '../../db/tabRepository';
 import { baseApi } from '../../store/baseApi';
 import { toQueryFn } from '../../store/toQueryFn';
 import { deleteTab } from './operations/deleteTab';
+import { previewMatches } from './operations/previewMatches';
 import { restoreTab } from './operations/restoreTab';
 import { saveTab } from './operations/saveTab';
 
@@ -11,6 +12,12 @@ const tabsApi = baseApi.injectEndpoints({
     listTabs: build.query({
       queryFn: toQueryFn(({ database }) => listTabs(database)),
       providesTags: ['Tabs'],
+    }),
+    previewMatches: build.query({
+      queryFn: toQueryFn(previewMatches),
+      providesTags: ['Items', 'Categories'],
+      // Every keystroke in a condition creates a cache entry.
+      keepUnusedDataFor: 0,
     }),
     saveTab: build.mutation({ queryFn: toQueryFn(saveTab), invalidatesTags: ['Tabs'] }),
     deleteTab: build.mutation({ queryFn: toQueryFn(deleteTab), invalidatesTags: ['Tabs'] }),
@@ -27,6 +34,7 @@ const tabsApi = baseApi.injectEndpoints({
 export const {
   useDeleteTabMutation,
   useListTabsQuery,
+  usePreviewMatchesQuery,
   useReorderTabsMutation,
   useRestoreTabMutation,
   useSaveTabMutation,

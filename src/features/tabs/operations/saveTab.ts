@@ -1,19 +1,19 @@
-import { listCategories } from '../../../db/categoryRepository';
 import { writeTab } from '../../../db/tabRepository';
 import { AppError } from '../../../domain/errors';
 import { savedTabSchema } from '../../../domain/savedTab';
-import { isTabDraftValid, type TabDraft } from '../../../domain/tabDraft';
+import type { TabDraft } from '../../../domain/tabDraft';
 import { cleanText } from '../../../domain/text';
 import type { OperationContext } from '../../operationContext';
 
 /** Creates or updates a tab. The Tab Builder reports an invalid draft's issues before it saves. */
-export function saveTab({ database, services }: OperationContext, draft: TabDraft): Promise<void> {
-  return database.runTransaction(async transaction => {
-    const name = cleanText(draft.name);
-    const result = savedTabSchema.safeParse({ ...draft, name, updatedAt: services.clock.now() });
-    if (!result.success || !isTabDraftValid(draft, await listCategories(transaction))) {
-      throw new AppError('invalidValue', { label: name });
-    }
-    await writeTab(transaction, result.data);
-  });
+export async function saveTab(
+  { database, services }: OperationContext,
+  draft: TabDraft,
+): Promise<void> {
+  const name = cleanText(draft.name);
+  const result = savedTabSchema.safeParse({ ...draft, name, updatedAt: services.clock.now() });
+  if (!result.success) {
+    throw new AppError('invalidValue', { label: name });
+  }
+  await database.runTransaction(transaction => writeTab(transaction, result.data));
 }
