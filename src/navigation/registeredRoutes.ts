@@ -7,6 +7,7 @@ import { historyRoutes } from '../features/history/routes';
 import { homeRoutes } from '../features/home/routes';
 import { itemListRoutes } from '../features/itemList/routes';
 import { itemsRoutes } from '../features/items/routes';
+import { moveRoutes } from '../features/move/routes';
 import { searchRoutes } from '../features/search/routes';
 import { settingsRoutes } from '../features/settings/routes';
 import { statisticsRoutes } from '../features/statistics/routes';
@@ -23,6 +24,7 @@ export const registeredRoutes: FeatureRoutes = {
   ...homeRoutes,
   ...itemListRoutes,
   ...itemsRoutes,
+  ...moveRoutes,
   ...searchRoutes,
   ...settingsRoutes,
   ...statisticsRoutes,

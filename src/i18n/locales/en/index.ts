@@ -12,6 +12,7 @@ import { gallery } from './gallery';
 import { history } from './history';
 import { home } from './home';
 import { items } from './items';
+import { move } from './move';
 import { navigation } from './navigation';
 import { pdf } from './pdf';
 import { search } from './search';
@@ -39,6 +40,7 @@ export const en = {
   history,
   home,
   items,
+  move,
   navigation,
   pdf,
   search,

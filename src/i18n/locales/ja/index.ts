@@ -14,6 +14,7 @@ import { gallery } from './gallery';
 import { history } from './history';
 import { home } from './home';
 import { items } from './items';
+import { move } from './move';
 import { navigation } from './navigation';
 import { pdf } from './pdf';
 import { search } from './search';
@@ -41,6 +42,7 @@ export const ja: Translation<typeof en> = {
   history,
   home,
   items,
+  move,
   navigation,
   pdf,
   search,
