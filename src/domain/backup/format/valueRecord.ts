@@ -1,0 +1,133 @@
+import { z } from 'zod';
+
+import { normalizeOffsets } from '../../alert';
+import { calendarDaySchema } from '../../calendarDay';
+import { AMOUNT_SCALE, NUMBER_SCALE, serializeDecimal } from '../../decimal';
+import { currencySchema } from '../../field';
+import type { FieldValue, FieldValues } from '../../fieldValue';
+import { idSchema } from '../../id';
+import {
+  alertOffsetsRecordSchema,
+  dateTimeSchema,
+  encodeDateTime,
+  nonEmptyTextSchema,
+} from './primitives';
+
+const photoRecordSchema = z.object({
+  id: idSchema,
+  width: z.int().positive(),
+  height: z.int().positive(),
+  createdAt: dateTimeSchema,
+});
+
+const shapeSchema = z.discriminatedUnion('type', [
+  z.object({
+    type: z.literal(['text', 'phone', 'email', 'url', 'dropdown']),
+    valueText: nonEmptyTextSchema,
+  }),
+  z.object({ type: z.literal('tags'), valueList: z.array(nonEmptyTextSchema).min(1) }),
+  z.object({
+    type: z.literal('amount'),
+    valueNumber: z.string().regex(/^-?\d{1,13}(\.\d{1,2})?$/),
+    valueCurrency: currencySchema,
+  }),
+  z.object({ type: z.literal('number'), valueNumber: z.string().regex(/^-?\d{1,9}(\.\d{1,6})?$/) }),
+  z.object({ type: z.literal('date'), valueDate: calendarDaySchema }),
+  z.object({
+    type: z.literal('alertDate'),
+    valueDate: calendarDaySchema,
+    alertOffsetsDays: alertOffsetsRecordSchema,
+  }),
+  z.object({ type: z.literal('photo'), photos: z.array(photoRecordSchema).min(1) }),
+  z.object({ type: z.literal(['switch', 'checkbox']), valueBool: z.boolean() }),
+]);
+
+export const valueRecordSchema = shapeSchema.transform(decodeValue);
+export const valuesRecordSchema = z.record(idSchema, valueRecordSchema);
+
+type ValueRecord = z.input<typeof valueRecordSchema>;
+
+function toScaledInteger(decimal: string, scale: number): number {
+  // Adding 0 turns -0 into 0.
+  return Number(`${decimal}e${scale}`) + 0;
+}
+
+function decodeValue(record: z.output<typeof shapeSchema>): FieldValue {
+  const { type } = record;
+  switch (type) {
+    case 'text':
+    case 'phone':
+    case 'email':
+    case 'url':
+    case 'dropdown':
+      return { type, text: record.valueText };
+    case 'tags':
+      return { type, tags: record.valueList };
+    case 'amount':
+      return {
+        type,
+        scaled: toScaledInteger(record.valueNumber, AMOUNT_SCALE),
+        currency: record.valueCurrency,
+      };
+    case 'number':
+      return { type, scaled: toScaledInteger(record.valueNumber, NUMBER_SCALE) };
+    case 'date':
+      return { type, day: record.valueDate };
+    case 'alertDate':
+      return {
+        type,
+        day: record.valueDate,
+        offsetsDays: normalizeOffsets(record.alertOffsetsDays),
+      };
+    case 'photo':
+      return { type, photos: record.photos };
+    case 'switch':
+    case 'checkbox':
+      return { type, isOn: record.valueBool };
+  }
+}
+
+export function encodeValue(value: FieldValue): ValueRecord {
+  const { type } = value;
+  switch (type) {
+    case 'text':
+    case 'phone':
+    case 'email':
+    case 'url':
+    case 'dropdown':
+      return { type, valueText: value.text };
+    case 'tags':
+      return { type, valueList: value.tags };
+    case 'amount':
+      return {
+        type,
+        valueNumber: serializeDecimal(value.scaled, AMOUNT_SCALE, '.'),
+        valueCurrency: value.currency,
+      };
+    case 'number':
+      return { type, valueNumber: serializeDecimal(value.scaled, NUMBER_SCALE, '.') };
+    case 'date':
+      return { type, valueDate: value.day };
+    case 'alertDate':
+      return { type, valueDate: value.day, alertOffsetsDays: value.offsetsDays };
+    case 'photo':
+      return {
+        type,
+        photos: value.photos.map(({ id, width, height, createdAt }) => ({
+          id,
+          width,
+          height,
+          createdAt: encodeDateTime(createdAt),
+        })),
+      };
+    case 'switch':
+    case 'checkbox':
+      return { type, valueBool: value.isOn };
+  }
+}
+
+export function encodeValues(values: FieldValues): Record<string, ValueRecord> {
+  return Object.fromEntries(
+    Object.entries(values).map(([fieldId, value]) => [fieldId, encodeValue(value)]),
+  );
+}

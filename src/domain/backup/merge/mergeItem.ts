@@ -1,0 +1,130 @@
+import { listValueChanges } from '../../changeLog';
+import { getRequired, indexById } from '../../collections';
+import { areValuesEqual, type FieldValues } from '../../fieldValue';
+import type { ItemRecord, RepeatEntry, ValueChange } from '../../item';
+import type { CategoryMerge, FieldMapper } from './categoryMerge';
+import { mapValues, type MergeTarget, mergeValues, type NewerSide } from './mergeValues';
+import { uniteById } from './uniteById';
+
+function mapEntry(entry: RepeatEntry, mapper: FieldMapper): RepeatEntry {
+  return { ...entry, values: mapValues(entry.values, mapper) };
+}
+
+function mapChange(change: ValueChange, mapper: FieldMapper): ValueChange {
+  return { ...change, fieldId: mapper.mapFieldId(change.fieldId) };
+}
+
+/** Fits an item that only the backup has to its merged category. */
+export function mapNewItem(incoming: ItemRecord, categories: CategoryMerge): ItemRecord {
+  const mapper = categories.getFieldMapper('incoming', incoming.categoryId, incoming.categoryId);
+  return {
+    ...incoming,
+    values: mapValues(incoming.values, mapper),
+    entries: incoming.entries.map(entry => mapEntry(entry, mapper)),
+    changes: incoming.changes.map(change => mapChange(change, mapper)),
+  };
+}
+
+function getNewerSide(localTime: number, incomingTime: number, tiedSide: NewerSide): NewerSide {
+  if (localTime === incomingTime) {
+    return tiedSide;
+  }
+  return incomingTime > localTime ? 'incoming' : 'local';
+}
+
+function mergeEntries(
+  local: ItemRecord,
+  incoming: ItemRecord,
+  tiedSide: NewerSide,
+  target: MergeTarget,
+): RepeatEntry[] {
+  return uniteById(local.entries, incoming.entries, {
+    mapLocal: entry => mapEntry(entry, target.mappers.local),
+    mapIncoming: entry => mapEntry(entry, target.mappers.incoming),
+    mergeBoth(localEntry, incomingEntry) {
+      const newerSide = getNewerSide(localEntry.updatedAt, incomingEntry.updatedAt, tiedSide);
+      const values = { local: localEntry.values, incoming: incomingEntry.values };
+      const newerEntry = newerSide === 'incoming' ? incomingEntry : localEntry;
+      return { ...newerEntry, values: mergeValues(values, newerSide, target) };
+    },
+  });
+}
+
+function uniteChanges(local: ItemRecord, incoming: ItemRecord, { mappers }: MergeTarget) {
+  const mapLocal = (change: ValueChange) => mapChange(change, mappers.local);
+  return uniteById(local.changes, incoming.changes, {
+    mapLocal,
+    mergeBoth: mapLocal,
+    mapIncoming: change => mapChange(change, mappers.incoming),
+  });
+}
+
+/** Compares the item's own values, and the values of each entry that it has locally. */
+function listMergeChanges(
+  local: ItemRecord,
+  merged: ItemRecord,
+  localMapper: FieldMapper,
+  now: number,
+): ValueChange[] {
+  const compareValues = (oldValues: FieldValues, newValues: FieldValues) =>
+    listValueChanges({ ...local, values: mapValues(oldValues, localMapper) }, newValues, now);
+  const mergedEntries = indexById(merged.entries);
+  return [
+    ...compareValues(local.values, merged.values),
+    ...local.entries.flatMap(entry =>
+      compareValues(entry.values, getRequired(mergedEntries, entry.id).values),
+    ),
+  ];
+}
+
+/** Photos are united, never overwritten. The backup's own log can already record an overwrite. */
+function isUnloggedOverwrite(change: ValueChange, incomingChanges: readonly ValueChange[]) {
+  const { fieldId, oldValue } = change;
+  return (
+    oldValue !== null &&
+    oldValue.type !== 'photo' &&
+    !incomingChanges.some(
+      other => other.fieldId === fieldId && areValuesEqual(other.oldValue, oldValue),
+    )
+  );
+}
+
+/** Merges two versions of one item. Returns `local` itself if the backup adds nothing to it. */
+export function mergeItem(
+  local: ItemRecord,
+  incoming: ItemRecord,
+  categories: CategoryMerge,
+  now: number,
+): ItemRecord {
+  // Trashing counts as an update, but does not change updatedAt.
+  const localTime = Math.max(local.updatedAt, local.deletedAt ?? local.updatedAt);
+  // A move can map a value to any field, so uniting the two sides' values would duplicate it.
+  const isMoved = local.categoryId !== incoming.categoryId;
+  const newerSide = getNewerSide(localTime, incoming.updatedAt, isMoved ? 'local' : 'neither');
+  const newerItem = newerSide === 'incoming' ? incoming : local;
+  const { categoryId } = newerItem;
+  const mappers = {
+    local: categories.getFieldMapper('local', local.categoryId, categoryId),
+    incoming: categories.getFieldMapper('incoming', incoming.categoryId, categoryId),
+  };
+  const target = { categories, categoryId, mappers };
+
+  const merged = {
+    ...newerItem,
+    values: mergeValues({ local: local.values, incoming: incoming.values }, newerSide, target),
+    entries: mergeEntries(local, incoming, isMoved ? newerSide : 'neither', target),
+    changes: uniteChanges(local, incoming, target),
+  };
+  const incomingChanges = merged.changes.slice(local.changes.length);
+  const mergeChanges = listMergeChanges(local, merged, mappers.local, now);
+  const isKept =
+    newerItem === local &&
+    incomingChanges.length === 0 &&
+    mergeChanges.length === 0 &&
+    merged.entries.every((entry, index) => entry.updatedAt === local.entries[index]?.updatedAt);
+  if (isKept) {
+    return local;
+  }
+  const overwrites = mergeChanges.filter(change => isUnloggedOverwrite(change, incomingChanges));
+  return { ...merged, changes: [...merged.changes, ...overwrites] };
+}

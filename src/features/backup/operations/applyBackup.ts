@@ -1,0 +1,95 @@
+import { deleteAllRecords } from '../../../db/backup/restoreRepository';
+import type { Transaction } from '../../../db/database';
+import { listAllPhotoIds } from '../../../db/photoRepository';
+import { writeSettings } from '../../../db/settingsRepository';
+import { omitPhotos } from '../../../domain/backup/omitPhotos';
+import {
+  addCount,
+  type RestoreMode,
+  type RestoreResult,
+} from '../../../domain/backup/restoreResult';
+import { reportProgress, type TaskOptions } from '../../../domain/progress';
+import type { Settings } from '../../../domain/settings';
+import { runWithFreeSpace } from '../../files/operations/storage';
+import type { OperationContext } from '../../operationContext';
+import { discardPhotoFiles } from '../../photos/operations/photoFiles';
+import { cacheSettings } from '../../settings/operations/cacheSettings';
+import type { CheckedBackup } from './checkBackup';
+import { runWithInstalledPhotos } from './installPhotos';
+import { openMergeWriter } from './mergeWriter';
+import { readDataRecords } from './readDataRecords';
+import type { StagedPhotos } from './stagePhotos';
+
+interface ApplyRequest {
+  backup: CheckedBackup;
+  /** The items are restored without the photos in `damagedIds`. */
+  photos: StagedPhotos;
+  mode: RestoreMode;
+  task?: TaskOptions;
+}
+
+/** After Replace all the data equals the file, which is therefore the last full export. */
+function getRestoredSettings({ backup, mode }: ApplyRequest, now: number): Settings | null {
+  const { settings } = backup.header;
+  const lastFullExportAt = Math.min(backup.manifest.createdAt, now);
+  return mode === 'replace' && settings ? { ...settings, lastFullExportAt } : null;
+}
+
+async function mergeRecords(
+  context: OperationContext,
+  transaction: Transaction,
+  { backup, photos, task = {} }: ApplyRequest,
+): Promise<RestoreResult> {
+  const now = context.services.clock.now();
+  const damagedIds = new Set(photos.damagedIds);
+  const writer = await openMergeWriter(transaction, backup.definitions, now);
+  let completedCount = 0;
+  await readDataRecords(context, backup.dataPath, async records => {
+    const items = records
+      .filter(record => record.kind === 'item')
+      .map(({ content }) => ({
+        ...content,
+        values: omitPhotos(content.values, photoId => damagedIds.has(photoId)),
+      }));
+    await writer.mergeItems(items);
+    completedCount += items.length;
+    await reportProgress(task, { completedCount, totalCount: backup.counts.items });
+  });
+  return writer.finishMerge();
+}
+
+/** The only step of a restore that changes stored data. It commits once, or changes nothing. */
+export async function applyBackup(
+  context: OperationContext,
+  request: ApplyRequest,
+): Promise<RestoreResult> {
+  const { backup, photos, mode } = request;
+  const settings = getRestoredSettings(request, context.services.clock.now());
+
+  async function writeRows(transaction: Transaction) {
+    const previousPhotoIds = await listAllPhotoIds(transaction);
+    if (mode === 'replace') {
+      await deleteAllRecords(transaction);
+    }
+    if (settings) {
+      await writeSettings(transaction, settings);
+    }
+    const result = await mergeRecords(context, transaction, request);
+    if (mode === 'merge') {
+      const stagedIds = new Set(photos.stagedIds);
+      const repairedIds = previousPhotoIds.filter(id => stagedIds.has(id));
+      addCount(result.counts.updated, 'photos', repairedIds.length);
+    }
+    const photoIds = new Set(await listAllPhotoIds(transaction));
+    return { result, removedPhotoIds: previousPhotoIds.filter(id => !photoIds.has(id)) };
+  }
+
+  const { result, removedPhotoIds } = await runWithFreeSpace(context, backup.dataByteCount, () =>
+    runWithInstalledPhotos(context, photos, () => context.database.runTransaction(writeRows)),
+  );
+  await discardPhotoFiles(context, removedPhotoIds);
+  if (settings) {
+    await cacheSettings(context, settings);
+  }
+  return result;
+}

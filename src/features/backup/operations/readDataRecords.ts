@@ -1,0 +1,17 @@
+import { type DataRecord, decodeRecord } from '../../../domain/backup/format/dataRecord';
+import { createArrayDecoder } from '../../../domain/backup/format/jsonLines';
+import type { OperationContext } from '../../operationContext';
+import { readFileChunks } from './readFileChunks';
+
+/** Reads the plaintext of `data.json`, holding one chunk's records in memory at a time. */
+export async function readDataRecords(
+  context: OperationContext,
+  path: string,
+  handleBatch: (records: DataRecord[]) => Promise<void>,
+): Promise<void> {
+  const decoder = createArrayDecoder();
+  await readFileChunks(context, { path }, chunk =>
+    handleBatch(decoder.decodeChunk(chunk).map(decodeRecord)),
+  );
+  decoder.assertComplete();
+}
