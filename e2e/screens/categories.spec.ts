@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import type { FieldType } from '../../src/domain/field';
@@ -9,10 +9,14 @@ function getRow(page: Page, title: string, role: 'button' | 'radio' | 'switch' =
   return page.getByRole(role, { name: new RegExp(`^${title}(,|$)`) }).last();
 }
 
+async function closeSheetWith(button: Locator) {
+  await button.click();
+  await expect(button).toBeHidden();
+}
+
 async function chooseFieldType(page: Page, t: TFunction, type: FieldType) {
   await getRow(page, t('categories.field.type')).click();
-  await getRow(page, t(`fieldTypes.${type}`), 'radio').click();
-  await expect(getRow(page, t(`fieldTypes.${type}`), 'radio')).toBeHidden();
+  await closeSheetWith(getRow(page, t(`fieldTypes.${type}`), 'radio'));
 }
 
 defineScenes('categories new', { dataset: 'empty' }, async ({ page, t, capture }) => {
@@ -39,13 +43,13 @@ defineScenes('categories new', { dataset: 'empty' }, async ({ page, t, capture }
   await page.getByRole('searchbox').fill('coffee');
   await expect(page.getByText(t('categories.icons.sections.more'))).toBeVisible();
   await capture('categories-icons-search');
-  await getRow(page, t('categories.icons.keywords.coffee'), 'radio').click();
+  await closeSheetWith(getRow(page, t('categories.icons.keywords.coffee'), 'radio'));
 
   await getRow(page, t('categories.editor.addField')).click();
   await getRow(page, t('categories.field.type')).click();
   await expect(getRow(page, t('fieldTypes.text'), 'radio')).toBeVisible();
   await capture('categories-field-types');
-  await getRow(page, t('fieldTypes.text'), 'radio').click();
+  await closeSheetWith(getRow(page, t('fieldTypes.text'), 'radio'));
   for (const type of ['amount', 'number', 'date', 'alertDate', 'photo'] as const) {
     await chooseFieldType(page, t, type);
     await capture(`categories-field-${type}`);
@@ -54,6 +58,20 @@ defineScenes('categories new', { dataset: 'empty' }, async ({ page, t, capture }
   await getRow(page, t('common.done')).click();
   await expect(page.getByText(t('validation.noChoices'))).toBeVisible();
   await capture('categories-field-errors');
+  await getRow(page, t('common.cancel')).click();
+  await pressDialogButton(page, t('common.discard'));
+  await expect(getRow(page, t('common.done'))).toBeHidden();
+
+  const name = t('templates.names.purchases');
+  await page.getByRole('textbox', { name: t('categories.editor.name') }).fill(name);
+  await getRow(page, t('common.save')).click();
+  await expect(page.getByText(t('categories.list.hint'))).toBeVisible();
+  await capture('categories-created');
+
+  await getRow(page, name).click({ delay: 700 });
+  await page.getByText(t('categories.deleteCategory')).click();
+  await expect(page.getByRole('alertdialog')).toBeVisible();
+  await capture('categories-dialog-delete');
 });
 
 defineScenes('categories existing', { dataset: 'sample' }, async ({ page, t, capture }) => {
@@ -86,12 +104,12 @@ defineScenes('categories existing', { dataset: 'sample' }, async ({ page, t, cap
   await captureDialog('categories-dialog-type-locked');
   await getRow(page, t('categories.field.deleteField')).click();
   await captureDialog('categories-dialog-delete-field');
-  await getRow(page, t('common.done')).click();
+  await closeSheetWith(getRow(page, t('common.done')));
 
   await getRow(page, t('templates.fields.price')).click();
   await getRow(page, t('categories.field.showOnCard'), 'switch').click();
   await captureDialog('categories-dialog-card-full');
-  await getRow(page, t('common.done')).click();
+  await closeSheetWith(getRow(page, t('common.done')));
 
   await getRow(page, t('categories.deleteCategory')).click();
   await captureDialog('categories-dialog-has-items');

@@ -114,6 +114,15 @@ it('offers to choose fields when entries are on and no field repeats', async () 
   expect(getField(await saveSheetAndCategory(), 'Notes').isRepeatable).toBe(true);
 });
 
+it('names the tabs that a new type would break', async () => {
+  await insertDependents(context, food, 'Notes', 'organic');
+  await renderFieldSheet('Notes');
+
+  await chooseFieldType('Number');
+
+  expect(screen.getByText(/^Tabs that use it: Notes tab/)).toBeOnTheScreen();
+});
+
 describe('choices', () => {
   it('stores added, removed and reordered choices', async () => {
     await renderFieldSheet('Place');

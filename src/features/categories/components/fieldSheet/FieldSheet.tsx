@@ -78,7 +78,7 @@ export function FieldSheet({
     <Group footer={isTitle ? t('categories.field.titleHint') : undefined}>
       <NameField
         label={t('categories.field.label')}
-        placeholder={t('categories.field.labelPlaceholder')}
+        placeholder={isTitle ? undefined : t(`categories.labelPlaceholders.${field.type}`)}
         value={field.label}
         issue={labelIssue}
         isSubmitted={sheet.submitCount > 0}
