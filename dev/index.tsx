@@ -5,7 +5,6 @@ import { createRoot } from 'react-dom/client';
 
 import { App } from '../src/App';
 import { loadFonts } from './loadFonts';
-import { splashScreen } from './services/device';
 import { applyThemeVariables } from './shell/applyThemeVariables';
 import { MessagePage } from './shell/MessagePage';
 import { NotificationBanners } from './shell/NotificationBanners';
@@ -18,7 +17,6 @@ const MIN_FRAMED_WIDTH = 760;
 async function createPage(query: string): Promise<ReactNode> {
   if (window.self === window.top && window.innerWidth >= MIN_FRAMED_WIDTH) {
     await loadFonts();
-    await splashScreen.hide();
     return <PhoneFrame initialQuery={query} />;
   }
   const [services] = await Promise.all([startDevice(query), loadFonts()]);

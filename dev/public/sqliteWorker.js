@@ -26,6 +26,8 @@ async function openDatabase({ shouldClear }) {
   database = new pool.OpfsSAHPoolDb(DATABASE_PATH);
   // This VFS has no shared memory, so it supports WAL only in exclusive locking mode.
   database.exec('PRAGMA locking_mode = EXCLUSIVE');
+  // In a private window each OPFS call crosses processes, so fewer, larger pages are much faster.
+  database.exec('PRAGMA page_size = 32768');
 }
 
 function executeStatement({ sql, parameters }) {

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { splashScreen } from '../services/device';
 import { ControlPanel } from './ControlPanel';
 
 /** Runs the app in an iframe, so that its modals and window dimensions are those of a phone. */
@@ -10,7 +11,12 @@ export function PhoneFrame({ initialQuery }: { initialQuery: string }) {
   return (
     <main className="framed-page">
       <div className="phone">
-        <iframe key={launch.index} title="Keepist" src={`/${launch.query}`} />
+        <iframe
+          key={launch.index}
+          title="Keepist"
+          src={`/${launch.query}`}
+          onLoad={() => void splashScreen.hide()}
+        />
       </div>
       <ControlPanel
         onRelaunch={() => launchApp('')}

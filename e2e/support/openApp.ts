@@ -1,13 +1,18 @@
-import type { Page } from '@playwright/test';
+import type { Frame, Page } from '@playwright/test';
 
 import type { DatasetName } from '../../dev/sampleData/datasetName';
 
 const STARTUP_TIMEOUT_MS = 180_000;
 const MAX_ERROR_LENGTH = 600;
 
-/** The app removes the splash screen once its first screen is ready. */
+function waitForSplashRemoval(frame: Frame): Promise<void> {
+  return frame.locator('#splash').waitFor({ state: 'detached', timeout: STARTUP_TIMEOUT_MS });
+}
+
+/** Resolves once the app's first screen is ready. On a wide window it is in a child frame. */
 export async function waitForApp(page: Page): Promise<void> {
-  await page.locator('#splash').waitFor({ state: 'detached', timeout: STARTUP_TIMEOUT_MS });
+  await waitForSplashRemoval(page.mainFrame());
+  await Promise.all(page.mainFrame().childFrames().map(waitForSplashRemoval));
 }
 
 /** Chromium discards the body of a failed script response, so it is requested again. */
@@ -34,10 +39,8 @@ function detectStartupFailure(page: Page): Promise<never> {
   });
 }
 
-/** Opens the preview, reset to `dataset`. */
-export async function openApp(page: Page, { dataset }: { dataset: DatasetName }): Promise<void> {
-  await Promise.race([
-    detectStartupFailure(page),
-    page.goto(`/?dataset=${dataset}`).then(() => waitForApp(page)),
-  ]);
+/** Opens the preview, and resets it to `options.dataset` if that is given. */
+export async function openApp(page: Page, options?: { dataset: DatasetName }): Promise<void> {
+  const url = options ? `/?dataset=${options.dataset}` : '/';
+  await Promise.race([detectStartupFailure(page), page.goto(url).then(() => waitForApp(page))]);
 }
