@@ -3,6 +3,9 @@ import { selectIds } from '../../src/db/database';
 import { listItemRecords } from '../../src/db/items/readItems';
 import { sql } from '../../src/db/sql';
 import type { RestoreMode } from '../../src/domain/backup/restoreResult';
+import { listPhotos } from '../../src/domain/fieldValue';
+import type { ItemRecord } from '../../src/domain/item';
+import { getPhotoPath, getThumbnailPath } from '../../src/domain/photo';
 import type { TaskOptions } from '../../src/domain/progress';
 import { applyBackup } from '../../src/features/backup/operations/applyBackup';
 import { checkBackup } from '../../src/features/backup/operations/checkBackup';
@@ -14,9 +17,6 @@ import {
 import { closeBackup, openBackup } from '../../src/features/backup/operations/openBackup';
 import { stagePhotos } from '../../src/features/backup/operations/stagePhotos';
 import { insertItemRecords, writePhoto } from '../builders';
-import { listPhotos } from '../../src/domain/fieldValue';
-import type { ItemRecord } from '../../src/domain/item';
-import { getPhotoPath, getThumbnailPath } from '../../src/domain/photo';
 import { createTestContext, type TestContext } from '../createTestContext';
 import { encodeJpeg } from '../fakes/jpeg';
 

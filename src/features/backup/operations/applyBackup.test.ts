@@ -23,8 +23,8 @@ import {
 } from '../../../../test/builders';
 import { createTestContext } from '../../../../test/createTestContext';
 import { getItemPage } from '../../../db/lists/itemListRepository';
-import { DEFAULT_SORT } from '../../../domain/itemQuery';
 import { createId } from '../../../domain/id';
+import { DEFAULT_SORT } from '../../../domain/itemQuery';
 import { getSettings } from '../../settings/operations/getSettings';
 import { updateSettings } from '../../settings/operations/updateSettings';
 import { trashItems } from '../../trash/operations/trashItems';

@@ -22,6 +22,7 @@ import {
   storeTab,
 } from '../../../../test/backup/recordBuilders';
 import {
+  buildCategory,
   buildField,
   buildItemRecord,
   buildValues,
@@ -34,7 +35,6 @@ import {
 import { createTestContext } from '../../../../test/createTestContext';
 import { encodeJpeg } from '../../../../test/fakes/jpeg';
 import { setTimeZone } from '../../../../test/timeZone';
-import { buildCategory } from '../../../../test/builders';
 import { saveItem } from '../../items/operations/saveItem';
 
 describe.each([

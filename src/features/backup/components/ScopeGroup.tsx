@@ -1,0 +1,92 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Group } from '../../../components/lists/Group';
+import { toIconName } from '../../../components/primitives/Icon';
+import { MultiOptionSheet, OptionSheet } from '../../../components/screens/OptionSheet';
+import type { BackupScope } from '../../../domain/backup/backupScope';
+import { getRequired, indexById } from '../../../domain/collections';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { useCategories } from '../../../store/useCategories';
+import { tileColors } from '../../../theme/tokens';
+import { useCategoryItemCountsQuery } from '../../categories/api';
+import { useListTabsQuery } from '../../tabs/api';
+import { RadioRow } from './RadioRow';
+
+interface ScopeGroupProps {
+  scope: BackupScope;
+  onChange: (scope: BackupScope) => void;
+}
+
+export function ScopeGroup({ scope, onChange }: ScopeGroupProps) {
+  const { t } = useTranslation();
+  const { formatCount } = useFormatters();
+  const categories = useCategories();
+  const { data: itemCounts } = useCategoryItemCountsQuery();
+  const { data: tabs } = useListTabsQuery();
+  const [openSheet, setOpenSheet] = useState<'categories' | 'tab' | null>(null);
+
+  const categoryIds = scope.kind === 'categories' ? scope.categoryIds : [];
+  const categoryNames = categories
+    .filter(({ id }) => categoryIds.includes(id))
+    .map(({ name }) => name);
+  const tab = scope.kind === 'tab' ? scope.tab : undefined;
+  const hasNoTabs = tabs?.length === 0;
+
+  return (
+    <>
+      <Group header={t('backup.export.scope')} footer={t('backup.export.trashNote')}>
+        <RadioRow
+          icon="archive"
+          iconColor={tileColors.indigo}
+          title={t('backup.export.allItems')}
+          subtitle={t('backup.export.allItemsHint')}
+          isSelected={scope.kind === 'all'}
+          onPress={() => onChange({ kind: 'all' })}
+        />
+        <RadioRow
+          icon="view-grid"
+          iconColor={tileColors.orange}
+          title={t('backup.export.categories')}
+          subtitle={categoryNames.join(t('backup.counts.separator'))}
+          isSelected={scope.kind === 'categories'}
+          onPress={() => setOpenSheet('categories')}
+        />
+        <RadioRow
+          icon="filter-variant"
+          iconColor={tileColors.teal}
+          title={t('backup.export.tab')}
+          subtitle={hasNoTabs ? t('backup.export.noTabs') : tab?.name}
+          isSelected={scope.kind === 'tab'}
+          isDisabled={hasNoTabs}
+          onPress={() => setOpenSheet('tab')}
+        />
+      </Group>
+      {openSheet === 'categories' && (
+        <MultiOptionSheet
+          title={t('backup.contents.categories')}
+          options={categories.map(category => ({
+            value: category.id,
+            label: category.name,
+            detail: itemCounts && formatCount(itemCounts[category.id] ?? 0),
+            icon: toIconName(category.icon),
+            iconColor: category.color,
+          }))}
+          values={categoryIds}
+          isRequired
+          onDone={selectedIds => onChange({ kind: 'categories', categoryIds: selectedIds })}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+      {openSheet === 'tab' && tabs && (
+        <OptionSheet
+          title={t('backup.export.tab')}
+          options={tabs.map(({ id, name }) => ({ value: id, label: name }))}
+          value={tab?.id}
+          onSelect={tabId => onChange({ kind: 'tab', tab: getRequired(indexById(tabs), tabId) })}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { usePressHandler } from '../../../components/primitives/usePressHandler';
+import { Header } from '../../../components/screens/Header';
+import { Screen } from '../../../components/screens/Screen';
+import { QueryContent } from '../../../components/states/QueryContent';
+import type { RestoreMode } from '../../../domain/backup/restoreResult';
+import type { ScreenProps } from '../../../navigation/types';
+import { useCountStoredRecordsQuery } from '../api';
+import { RestoreReport } from '../components/RestoreReport';
+import { RestoreReview } from '../components/RestoreReview';
+import { RestoreStart } from '../components/RestoreStart';
+import { useOnPresented } from '../hooks/useOnPresented';
+import { usePickedBackup } from '../hooks/usePickedBackup';
+import { type CompletedRestore, useRestoreBackup } from '../hooks/useRestoreBackup';
+import type { CheckedBackup } from '../operations/checkBackup';
+
+export function BackupRestoreScreen({ navigation }: ScreenProps<'BackupRestore'>) {
+  const { t } = useTranslation();
+  const storedCountsQuery = useCountStoredRecordsQuery();
+  const { backup, error, pickBackup, releaseBackup } = usePickedBackup();
+  const restoreBackup = useRestoreBackup();
+  const [result, setResult] = useState<CompletedRestore>();
+  const handlePick = usePressHandler(pickBackup);
+  useOnPresented(navigation, handlePick);
+
+  async function handleRestore(checkedBackup: CheckedBackup, mode: RestoreMode) {
+    const completedRestore = await restoreBackup(checkedBackup, mode);
+    if (completedRestore) {
+      setResult(completedRestore);
+      releaseBackup();
+    }
+  }
+
+  if (result) return <RestoreReport result={result} />;
+  return (
+    <Screen>
+      <Header title={t('backup.restore.title')} />
+      {backup ? (
+        <QueryContent query={storedCountsQuery}>
+          {storedCounts => (
+            <RestoreReview
+              key={backup.stagingDirectory}
+              backup={backup}
+              storedCounts={storedCounts}
+              onRestore={mode => handleRestore(backup, mode)}
+              onPickAnother={handlePick}
+            />
+          )}
+        </QueryContent>
+      ) : (
+        <RestoreStart error={error} onPick={handlePick} />
+      )}
+    </Screen>
+  );
+}
