@@ -1,18 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { styled } from 'styled-components/native';
 
-import { type AlertOffsetDays, computeFireTime } from '../../domain/alert';
+import type { AlertOffsetDays } from '../../domain/alert';
 import type { CalendarDay } from '../../domain/calendarDay';
-import { useServices } from '../../services/ServicesContext';
 import { useNotificationPermission } from '../../store/useNotificationPermission';
-import { useSettings } from '../../store/useSettings';
-import { spacing } from '../../theme/tokens';
 import { DateField } from '../lists/DateField';
-import { Banner } from '../primitives/Banner';
 import { Text } from '../primitives/Text';
 import { AlertOffsetChips } from './AlertOffsetChips';
 import type { DraftInputProps } from './inputProps';
-import { useAlertTimeText } from './useAlertTimeText';
+import { NotificationsOffBanner } from './NotificationsOffBanner';
+import { useReminderSchedule } from './useReminderSchedule';
 
 export function AlertDateInput({
   draft,
@@ -20,7 +16,7 @@ export function AlertDateInput({
   footer,
   ...rowProps
 }: DraftInputProps<'alertDate'>) {
-  const { isDenied, requestPermission, openSettings } = useNotificationPermission();
+  const { isDenied, requestPermission } = useNotificationPermission();
   const hasOffsets = draft.offsetsDays.length > 0;
 
   function handleDayChange(day: CalendarDay) {
@@ -49,7 +45,7 @@ export function AlertDateInput({
               offsetsDays={draft.offsetsDays}
               onChange={handleOffsetsChange}
             />
-            {isDenied && hasOffsets && <DeniedBanner onOpenSettings={openSettings} />}
+            {isDenied && hasOffsets && <NotificationsOffBanner />}
             {footer}
           </>
         )
@@ -66,12 +62,7 @@ interface RemindersProps {
 
 function Reminders({ day, offsetsDays, onChange }: RemindersProps) {
   const { t } = useTranslation();
-  const { clock } = useServices();
-  const settings = useSettings();
-  const time = useAlertTimeText();
-  const areAllPast =
-    offsetsDays.length > 0 &&
-    offsetsDays.every(offsetDays => computeFireTime(day, offsetDays, settings) <= clock.now());
+  const { time, hasFutureReminder } = useReminderSchedule(day, offsetsDays);
 
   return (
     <>
@@ -84,7 +75,7 @@ function Reminders({ day, offsetsDays, onChange }: RemindersProps) {
           {t('fields.alert.noReminder')}
         </Text>
       )}
-      {areAllPast && (
+      {offsetsDays.length > 0 && !hasFutureReminder && (
         <Text variant="caption" tone="warning" aria-live="polite">
           {t('fields.alert.allPast')}
         </Text>
@@ -92,23 +83,3 @@ function Reminders({ day, offsetsDays, onChange }: RemindersProps) {
     </>
   );
 }
-
-function DeniedBanner({ onOpenSettings }: { onOpenSettings: () => Promise<void> }) {
-  const { t } = useTranslation();
-  return (
-    <BannerContainer>
-      <Banner
-        tone="warning"
-        icon="bell-off"
-        title={t('fields.alert.deniedTitle')}
-        message={t('fields.alert.deniedMessage')}
-        action={{ label: t('fields.alert.openSettings'), onPress: onOpenSettings }}
-      />
-    </BannerContainer>
-  );
-}
-
-// Cancels the page margins of Banner, which the row already supplies.
-const BannerContainer = styled.View`
-  margin: ${spacing.sm}px -${spacing.lg}px -${spacing.sm}px;
-`;

@@ -1,25 +1,27 @@
 import { screen } from '@testing-library/react-native';
-import { Profiler } from 'react';
+import { Profiler, useState } from 'react';
 import { TextInput } from 'react-native';
 
 import { buildField } from '../../../test/builders';
 import { renderComponent } from '../../../test/renderComponent';
 import { blurInput, pressButton, submitInput, typeText } from '../../../test/userActions';
 import type { Field } from '../../domain/field';
+import type { FieldValues } from '../../domain/fieldValue';
 import { Button } from '../primitives/Button';
 import { FormField } from './FormField';
 import { useFieldForm } from './useFieldForm';
 
 const EMAIL_ERROR = 'Enter an address like name@example.com';
 
-async function renderForm(fields: Field[]) {
+async function renderForm(fields: Field[], reloadedValues: FieldValues = {}) {
   const handleValid = jest.fn();
   const renderedLabels = new Set<string>();
 
   function Form() {
+    const [values, setValues] = useState<FieldValues>({});
     const form = useFieldForm({
       fields,
-      values: {},
+      values,
       validate: (field, value) => (field.isRequired && !value ? { code: 'required' } : null),
     });
     return (
@@ -29,6 +31,7 @@ async function renderForm(fields: Field[]) {
             <FormField form={form} field={field} />
           </Profiler>
         ))}
+        <Button label="Reload" onPress={() => setValues(reloadedValues)} />
         <Button label="Save" onPress={() => form.submit(handleValid)} />
       </>
     );
@@ -125,4 +128,26 @@ it('renders only the edited field of 100 on a keystroke', async () => {
   await typeText('Field 50', 'ab');
 
   expect([...renderedLabels]).toEqual(['Field 50']);
+});
+
+describe('after a stored value changes', () => {
+  const field = buildField('Note', 'text');
+  const reloadedValues: FieldValues = { [field.id]: { type: 'text', text: 'Stored' } };
+
+  it('updates an unedited field', async () => {
+    await renderForm([field], reloadedValues);
+
+    await pressButton('Reload');
+
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Stored');
+  });
+
+  it('keeps the text of an edited field', async () => {
+    await renderForm([field], reloadedValues);
+    await typeText('Note', 'Typed');
+
+    await pressButton('Reload');
+
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Typed');
+  });
 });
