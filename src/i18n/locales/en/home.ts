@@ -11,7 +11,7 @@ export const home = {
   noItems: {
     title: 'No items yet.',
     message: 'Everything you add shows up here.',
-    categoryMessage: 'Items you add to this category show up here.',
+    categoryMessage: 'Add the first one to this category.',
     action: 'Add an item',
   },
   noMatches: {
