@@ -111,11 +111,16 @@ export async function submitInput(label: Name): Promise<void> {
   await dispatchEvent(input, 'submitEditing', { nativeEvent: { text: input.props.value } });
 }
 
-/** Presses the button that opens a date picker, and confirms `day` (`yyyy-MM-dd`). */
-export async function pickDate(buttonName: Name, day: string): Promise<void> {
-  await pressButton(buttonName);
+/** Confirms `day` (`yyyy-MM-dd`) in the open date picker. */
+export async function confirmDate(day: string): Promise<void> {
   await typeText(PICKER_INPUT_LABELS.date, day);
   await submitInput(PICKER_INPUT_LABELS.date);
+}
+
+/** Presses the button that opens a date picker, and confirms `day`. */
+export async function pickDate(buttonName: Name, day: string): Promise<void> {
+  await pressButton(buttonName);
+  await confirmDate(day);
 }
 
 /** Presses the button that opens a time picker, and confirms `time` (`HH:mm`). */

@@ -1,9 +1,24 @@
 import { z } from 'zod';
 
-import { addDays, type CalendarDay, toLocalNoon } from './calendarDay';
+import { addDays, type CalendarDay, toCalendarDay, toLocalNoon } from './calendarDay';
 
 export const ALERT_OFFSETS_DAYS = [0, 1, 3, 7, 30] as const;
 export type AlertOffsetDays = (typeof ALERT_OFFSETS_DAYS)[number];
+
+/** iOS keeps only 64 pending notifications. */
+export const MAX_PENDING_ALERT_COUNT = 60;
+
+export interface Alert {
+  /** Also the id of its notification. */
+  id: string;
+  itemId: string;
+  itemTitle: string;
+  fieldLabel: string;
+  alertDay: CalendarDay;
+  offsetDays: number;
+  /** The instant that was last handed to the system, or null if none was. */
+  fireAt: number | null;
+}
 
 export interface AlertTime {
   alertHour: number;
@@ -30,4 +45,22 @@ export function computeFireTime(
   { alertHour, alertMinute }: AlertTime,
 ): number {
   return toLocalNoon(computeFireDay(alertDay, offsetDays)).setHours(alertHour, alertMinute);
+}
+
+/** Returns the first day whose alert time is still ahead. */
+export function getNextFireDay(now: number, alertTime: AlertTime): CalendarDay {
+  const today = toCalendarDay(now);
+  return computeFireTime(today, 0, alertTime) > now ? today : addDays(today, 1);
+}
+
+/** `isPending` tells whether the system still holds the alert's notification. */
+export function isAlertDue(
+  alert: Alert,
+  isPending: boolean,
+  now: number,
+  alertTime: AlertTime,
+): boolean {
+  // A delivered alert stays delivered when a later alert time or time zone moves its fire time.
+  const wasDelivered = !isPending && alert.fireAt !== null && alert.fireAt <= now;
+  return wasDelivered || computeFireTime(alert.alertDay, alert.offsetDays, alertTime) <= now;
 }

@@ -1,7 +1,7 @@
 import { type CalendarDay, countDaysBetween } from './calendarDay';
 import type { FieldValues } from './fieldValue';
 
-const SOON_DAY_COUNT = 7;
+export const SOON_DAY_COUNT = 7;
 /** An alert date that is further from today, in either direction, needs no attention. */
 const RELEVANT_DAY_COUNT = 30;
 

@@ -14,4 +14,9 @@ export const ALERT_SCHEMA = [
     UNIQUE (item_id, field_id, alert_day, offset_days)
   ) STRICT`,
   `CREATE INDEX alert_by_fire_day ON alert (fire_day) WHERE state = 'scheduled'`,
+  `CREATE INDEX alert_by_fire_time ON alert (fire_at)
+    WHERE state = 'scheduled' AND fire_at IS NOT NULL`,
+  // Only an alert date has both a day and a list.
+  `CREATE INDEX field_value_by_alert_day ON field_value (value_day, item_id, field_id, value_list)
+    WHERE value_day IS NOT NULL AND value_list IS NOT NULL`,
 ];

@@ -1,3 +1,4 @@
 import type { FeatureRoutes } from '../../navigation/types';
+import { UpcomingScreen } from './screens/UpcomingScreen';
 
-export const alertsRoutes: FeatureRoutes = {};
+export const alertsRoutes: FeatureRoutes = { Upcoming: UpcomingScreen };

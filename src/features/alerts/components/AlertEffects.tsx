@@ -1,4 +1,9 @@
-/** Mounted once inside the NavigationContainer, after it is ready. */
+import { useAlertReconciliation } from '../hooks/useAlertReconciliation';
+import { useNotificationPresses } from '../hooks/useNotificationPresses';
+
+/** Mounted once navigation is ready, so that a press that launched the app can open its item. */
 export function AlertEffects() {
+  useAlertReconciliation();
+  useNotificationPresses();
   return null;
 }

@@ -1,1 +1,22 @@
-export const alerts = {};
+export const alerts = {
+  title: 'Upcoming',
+  channelName: 'Reminders',
+  notificationBody: '{{field}} · {{relativeDay}} ({{day}})',
+  groups: {
+    overdue: 'Overdue',
+    today: 'Today',
+    soon: 'Next 7 days',
+    later: 'Later',
+  },
+  showMore: 'Show more',
+  editDateOf: 'Change or clear the date of {{title}}',
+  changeDate: 'Change date',
+  clearDate: 'Clear date',
+  dateChanged: 'Date changed to {{day}}',
+  dateCleared: 'Date cleared',
+  permissionMessage: 'Allow notifications for Keepist to be reminded of these dates.',
+  allowNotifications: 'Allow notifications',
+  emptyTitle: 'Nothing coming up',
+  emptyMessage: 'Give an item an alert date, such as an expiry, and it appears here.',
+  openCategories: 'View categories',
+};

@@ -1,4 +1,25 @@
 import type { Translation } from '../../translation';
 import type { alerts as english } from '../en/alerts';
 
-export const alerts: Translation<typeof english> = {};
+export const alerts: Translation<typeof english> = {
+  title: '今後の通知',
+  channelName: '期日の通知',
+  notificationBody: '{{field}}：{{relativeDay}}（{{day}}）',
+  groups: {
+    overdue: '期限切れ',
+    today: '今日',
+    soon: '7日以内',
+    later: 'それ以降',
+  },
+  showMore: 'さらに表示',
+  editDateOf: '{{title}}の日付を変更またはクリア',
+  changeDate: '日付を変更',
+  clearDate: '日付をクリア',
+  dateChanged: '日付を{{day}}に変更しました',
+  dateCleared: '日付をクリアしました',
+  permissionMessage: 'これらの期日をお知らせするには、Keepistの通知を許可してください。',
+  allowNotifications: '通知を許可',
+  emptyTitle: '予定されている通知はありません',
+  emptyMessage: 'アイテムに賞味期限などの通知日を設定すると、ここに表示されます。',
+  openCategories: 'カテゴリを見る',
+};
