@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { listCategories } from '../../src/db/categoryRepository';
+import { listCategoryItemIds } from '../../src/db/items/readItems';
 import { insertCategory, insertItem } from '../builders';
 import { createTestContext, type TestContext } from '../createTestContext';
 import { injectFault } from '../faultInjection';
@@ -152,6 +153,26 @@ describe('deleting a category', () => {
     await chooseCategoryAction('Books', 'Delete category');
 
     expect(screen.getByText('Its 1 item in Trash will be deleted permanently.')).toBeOnTheScreen();
+  });
+
+  it('offers to move its items first, trashed ones included', async () => {
+    const books = await insertCategory(context, 'Books');
+    const archive = await insertCategory(context, 'Archive');
+    await insertItem(context, books, { Title: 'Kokoro' });
+    await insertItem(
+      context,
+      books,
+      { Title: 'Botchan' },
+      { deletedAt: context.services.clock.now() },
+    );
+    await renderCategoryEditor(context, 'Books');
+
+    await pressButton('Delete category');
+    await pressDialogButton('Move items');
+    await pressButton('Archive');
+    await pressButton('Move');
+
+    expect(await listCategoryItemIds(context.database, archive.id)).toHaveLength(2);
   });
 
   it('offers to view its active items instead', async () => {

@@ -168,7 +168,7 @@ describe('a field with values', () => {
     await renderFieldSheet('Brand');
 
     await chooseFieldType('URL');
-    await pressDialogButton('Add new field');
+    await pressDialogButton('Add field');
     await typeText('Field name', 'Website');
 
     const { fields } = await saveSheetAndCategory();

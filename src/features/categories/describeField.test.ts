@@ -18,7 +18,7 @@ it.each([
   ['Alert date', 'alertDate', { options: { alertOffsetsDays: [] } }],
   ['Alert date · 1 day before', 'alertDate', { options: { alertOffsetsDays: [1] } }],
   [
-    'Alert date · On the day, 7, 30 days before',
+    'Alert date · On the day · 7, 30 days before',
     'alertDate',
     { options: { alertOffsetsDays: [0, 7, 30] } },
   ],

@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
 
-import { formatAlertOffset } from '../../components/fields/formatAlertOffset';
 import { type Category, getRepeatableFields, getTitleField } from '../../domain/category';
 import type { Field } from '../../domain/field';
 
@@ -38,7 +37,7 @@ function describeOptions(t: TFunction, field: Field, defaultCurrency: string): s
     case 'date':
       return field.options.isStatisticsDate ? [t('categories.summary.statisticsDate')] : [];
     case 'alertDate':
-      return [describeAlertOffsets(t, field.options.alertOffsetsDays)];
+      return describeAlertOffsets(t, field.options.alertOffsetsDays);
     case 'photo':
       return [t('categories.summary.maxPhotos', { max: field.options.maxPhotos })];
     case 'dropdown':
@@ -54,11 +53,12 @@ function describeOptions(t: TFunction, field: Field, defaultCurrency: string): s
   }
 }
 
-function describeAlertOffsets(t: TFunction, offsetsDays: readonly number[]): string {
-  const advanceDays = offsetsDays.filter(days => days > 0);
-  if (advanceDays.length <= 1) {
-    return offsetsDays.map(days => formatAlertOffset(t, days)).join(', ');
+function describeAlertOffsets(t: TFunction, offsetsDays: readonly number[]): string[] {
+  const parts = offsetsDays.includes(0) ? [t('fields.alert.onTheDay')] : [];
+  const positiveOffsets = offsetsDays.filter(days => days > 0);
+  if (positiveOffsets.length > 0) {
+    const count = Math.max(...positiveOffsets);
+    parts.push(t('fields.alert.daysBefore', { days: positiveOffsets.join(', '), count }));
   }
-  const advanceText = t('categories.summary.daysBefore', { days: advanceDays.join(', ') });
-  return offsetsDays.includes(0) ? `${formatAlertOffset(t, 0)}, ${advanceText}` : advanceText;
+  return parts;
 }

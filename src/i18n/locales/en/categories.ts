@@ -52,7 +52,6 @@ export const categories = {
   summary: {
     choiceCount_one: '{{count, number}} choice',
     choiceCount_other: '{{count, number}} choices',
-    daysBefore: '{{days}} days before',
     maxPhotos: 'Up to {{max, number}}',
     notInTotals: 'Not in totals',
     statisticsDate: 'Used in statistics',

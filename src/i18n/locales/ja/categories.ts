@@ -53,7 +53,6 @@ export const categories: Translation<typeof english> = {
   },
   summary: {
     choiceCount_other: '選択肢{{count, number}}個',
-    daysBefore: '{{days}}日前',
     maxPhotos: '最大{{max, number}}枚',
     notInTotals: '合計対象外',
     statisticsDate: '統計の基準日',

@@ -53,7 +53,6 @@ export const categories: Translation<typeof english> = {
   },
   summary: {
     choiceCount_other: '선택지 {{count, number}}개',
-    daysBefore: '{{days}}일 전',
     maxPhotos: '최대 {{max, number}}장',
     notInTotals: '합계 제외',
     statisticsDate: '통계 기준일',
