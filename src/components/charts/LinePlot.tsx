@@ -41,7 +41,7 @@ function Line({ layout, color }: LinePlotProps) {
   }));
 
   return (
-    <Plot style={{ width: plotWidth }}>
+    <Plot style={{ width: plotWidth, height: plotBottom + lineWidth }}>
       <LineChart
         {...getPlotProps(plotWidth, plotBottom)}
         data={data}
@@ -71,4 +71,5 @@ function Line({ layout, color }: LinePlotProps) {
 const Plot = styled.View`
   position: absolute;
   top: 1px;
+  overflow: hidden;
 `;

@@ -55,7 +55,8 @@ export function computeChartLayout(
   const { type, series, width, height, fontSize } = options;
   const ticks = listValueTicks(type, series, localization.formatters);
   const tickWidths = ticks.map(({ text }) => LABEL_MARGIN + estimateTextWidth(text, fontSize));
-  const plotWidth = Math.floor(width - Math.max(0, ...tickWidths));
+  const columnCount = Math.floor((width - Math.max(0, ...tickWidths)) / COLUMN_WIDTH);
+  const plotWidth = columnCount * COLUMN_WIDTH;
   const plotBottom = Math.floor(height - fontSize - 1.5 * LABEL_MARGIN);
   const getY = createValueScale(ticks, LABEL_MARGIN, plotBottom);
   const baselineY = getY(0);

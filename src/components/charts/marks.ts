@@ -1,8 +1,9 @@
 import { groupBy } from '../../domain/collections';
 import type { SeriesPoint } from '../../domain/statistics/series';
 
-/** The chart library creates views for every mark, so a column this wide keeps at most two. */
+// The chart library creates views for every mark, so their number is bounded by the plot's width.
 export const COLUMN_WIDTH = 3;
+const MAX_MARKS_PER_COLUMN = 3;
 
 /** A point of the series at its coordinates. */
 export interface Mark {
@@ -29,16 +30,19 @@ function findExtremes(marks: Mark[]): { highest?: ValueMark; lowest?: ValueMark 
   return { highest: sortedMarks[0], lowest: sortedMarks.at(-1) };
 }
 
-/** Keeps the highest and the lowest mark of each crowded column, so that no peak is lost. */
+/**
+ * Keeps the highest and the lowest mark of each crowded column, and a gap at its start. Every peak
+ * therefore remains, and so does every gap that is at least a column wide.
+ */
 export function downsampleLine(marks: Mark[]): Mark[] {
   return groupByColumn(marks).flatMap(([, columnMarks]) => {
-    if (columnMarks.length <= 2) {
+    if (columnMarks.length <= MAX_MARKS_PER_COLUMN) {
       return columnMarks;
     }
     const { highest, lowest } = findExtremes(columnMarks);
-    return highest
-      ? columnMarks.filter(mark => mark === highest || mark === lowest)
-      : columnMarks.slice(0, 1);
+    return columnMarks.filter((mark, index) =>
+      hasValue(mark) ? mark === highest || mark === lowest : index === 0,
+    );
   });
 }
 

@@ -34,7 +34,7 @@ export function listBars(marks: Mark[], slotWidth: number, baselineY: number): B
     .filter(hasValue)
     .filter(mark => mark.point.value !== 0n)
     .map(({ point, x, y }) => {
-      const height = Math.max(Math.abs(baselineY - y), MIN_BAR_HEIGHT);
+      const height = Math.max(Math.round(Math.abs(baselineY - y)), MIN_BAR_HEIGHT);
       const top = Number(point.value) < 0 ? baselineY : baselineY - height;
       return { point, x: x - width / 2, y: top, width, height, radius };
     });

@@ -16,6 +16,11 @@ const MONTHS_PER_YEAR = 12;
 const MAX_DAILY_LABEL_DAY_COUNT = 21;
 const MAX_WEEKLY_LABEL_DAY_COUNT = 120;
 
+interface DayTick {
+  position: number;
+  day: CalendarDay;
+}
+
 export interface AxisLabel {
   position: number;
   text: string;
@@ -37,10 +42,7 @@ export function buildTimeAxis(buckets: TimeBucket[], formatters: Formatters): Bu
   }
   const range = { start: firstBucket.start, end: lastBucket.end };
   const positions = buckets.map((_, index) => index);
-
-  function labelBuckets(formatDay: (day: CalendarDay) => string): AxisLabel[] {
-    return buckets.map(({ start }, position) => ({ position, text: formatDay(start) }));
-  }
+  const ticks = buckets.map(({ start }, position) => ({ day: start, position }));
 
   switch (firstBucket.unit) {
     case 'day':
@@ -57,7 +59,7 @@ export function buildTimeAxis(buckets: TimeBucket[], formatters: Formatters): Bu
         positions,
         labelSets: [
           countDays(range) <= MAX_WEEKLY_LABEL_DAY_COUNT
-            ? labelBuckets(formatters.formatMonthDay)
+            ? labelTicks(ticks, formatters.formatMonthDay)
             : labelMonthStarts(range, DAYS_PER_WEEK, formatters),
         ],
       };
@@ -66,11 +68,14 @@ export function buildTimeAxis(buckets: TimeBucket[], formatters: Formatters): Bu
         positions,
         labelSets:
           buckets.length <= MONTHS_PER_YEAR
-            ? [labelBuckets(formatters.formatMonth), labelBuckets(formatters.formatNarrowMonth)]
-            : [labelBuckets(formatters.formatShortMonthYear)],
+            ? [
+                labelTicks(ticks, formatters.formatMonth),
+                labelTicks(ticks, formatters.formatNarrowMonth),
+              ]
+            : [labelMonths(ticks, formatters)],
       };
     case 'year':
-      return { positions, labelSets: [labelBuckets(formatters.formatYear)] };
+      return { positions, labelSets: [labelTicks(ticks, formatters.formatYear)] };
   }
 }
 
@@ -104,14 +109,27 @@ function labelDays(
 function labelMonthStarts(
   { start, end }: DayRange,
   daysPerPosition: number,
-  { formatMonth, formatShortMonthYear }: Formatters,
+  formatters: Formatters,
 ): AxisLabel[] {
-  const monthStarts = eachMonthOfInterval({ start: toLocalNoon(start), end: toLocalNoon(end) })
+  const months = eachMonthOfInterval({ start: toLocalNoon(start), end: toLocalNoon(end) })
     .map(toCalendarDay)
-    .filter(day => day >= start);
-  const formatDay = monthStarts.length <= MONTHS_PER_YEAR ? formatMonth : formatShortMonthYear;
-  return monthStarts.map(day => ({
-    position: countDaysBetween(start, day) / daysPerPosition,
-    text: formatDay(day),
-  }));
+    .filter(day => day >= start)
+    .map(day => ({ day, position: countDaysBetween(start, day) / daysPerPosition }));
+  return labelMonths(months, formatters);
+}
+
+/** Names the year once months repeat, and only the years when there are many. */
+function labelMonths(months: DayTick[], formatters: Formatters): AxisLabel[] {
+  if (months.length <= MONTHS_PER_YEAR) {
+    return labelTicks(months, formatters.formatMonth);
+  }
+  if (months.length <= 2 * MONTHS_PER_YEAR) {
+    return labelTicks(months, formatters.formatShortMonthYear);
+  }
+  const yearStarts = months.filter(({ day }) => day.endsWith('-01-01'));
+  return labelTicks(yearStarts, formatters.formatYear);
+}
+
+function labelTicks(ticks: DayTick[], formatDay: (day: CalendarDay) => string): AxisLabel[] {
+  return ticks.map(({ day, position }) => ({ position, text: formatDay(day) }));
 }

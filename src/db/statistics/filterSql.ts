@@ -10,8 +10,12 @@ export const VALUE_TABLES: Record<ValueSource, Sql> = {
   entries: sql`repeat_entry_value`,
 };
 
-/** Trash is small, so testing against it is faster than joining each row to its item. */
-export const IS_ITEM_ACTIVE = sql`item_id NOT IN (SELECT id FROM item WHERE deleted_at IS NOT NULL)`;
+/**
+ * Trash is small, so testing against it is faster than joining each row to its item. `NOT IN` takes
+ * twice as long as this form, because SQLite applies no Bloom filter to it.
+ */
+export const IS_ITEM_ACTIVE = sql`iif(
+  item_id IN (SELECT id FROM item WHERE deleted_at IS NOT NULL), FALSE, TRUE)`;
 
 /** The first term lets SQLite use the partial indexes on (field_id, day). */
 export const IS_ACTIVE_NUMBER = sql`value_number IS NOT NULL AND ${IS_ITEM_ACTIVE}`;

@@ -57,17 +57,17 @@ export function buildTimeline(
   };
 }
 
-/** Has a point for every bucket of `grouping`, including the empty ones. */
+/** Has a point for every bucket, including the empty ones. */
 export function buildTimeSeries(
   aggregates: readonly TimeAggregate[],
-  grouping: TimeGrouping,
+  buckets: readonly TimeBucket[],
   aggregation: Aggregation,
   measure: Measure,
 ): SummarizedSeries {
   const aggregatesByStart = groupBy(aggregates, aggregate => aggregate.bucketStart);
   return {
     measure,
-    points: listTimeBuckets(grouping).map(bucket => ({
+    points: buckets.map(bucket => ({
       bucket,
       value: applyAggregation(aggregation, aggregatesByStart.get(bucket.start) ?? [], measure),
     })),
@@ -80,7 +80,7 @@ export function buildCountSeries(
   grouping: TimeGrouping,
 ): SummarizedSeries {
   const aggregates = counts.map(bucketCount => ({ ...EMPTY_AGGREGATE, ...bucketCount }));
-  return buildTimeSeries(aggregates, grouping, 'count', COUNT_MEASURE);
+  return buildTimeSeries(aggregates, listTimeBuckets(grouping), 'count', COUNT_MEASURE);
 }
 
 export function buildTagPoints(

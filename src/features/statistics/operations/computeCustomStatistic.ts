@@ -8,7 +8,7 @@ import {
   filterByCurrency,
   listCurrencies,
 } from '../../../domain/statistics/currencyGroups';
-import type { TimeUnit } from '../../../domain/statistics/dayRange';
+import { listTimeBuckets, type TimeUnit } from '../../../domain/statistics/dayRange';
 import { resolveDefinition, type StatisticDefinition } from '../../../domain/statistics/definition';
 import {
   COUNT_MEASURE,
@@ -49,28 +49,29 @@ export async function computeCustomStatistic(
 async function computeTimeSeries(scope: FieldScope, unit: TimeUnit): Promise<SummarizedSeries[]> {
   const { executor, aggregation } = scope;
   const grouping = { ...scope.grouping, unit };
-  const buckets = await readBothSources(scope, filter =>
+  const buckets = listTimeBuckets(grouping);
+  const aggregates = await readBothSources(scope, filter =>
     aggregateByTime(executor, filter, grouping),
   );
-  return listMeasures(scope, buckets).map(measure => {
-    const measureBuckets = filterByCurrency(buckets, getCurrency(measure));
-    return buildTimeSeries(measureBuckets, grouping, aggregation, measure);
+  return listMeasures(scope, aggregates).map(measure => {
+    const measureAggregates = filterByCurrency(aggregates, getCurrency(measure));
+    return buildTimeSeries(measureAggregates, buckets, aggregation, measure);
   });
 }
 
 async function computeTagSeries(scope: FieldScope): Promise<SummarizedSeries[]> {
   const { executor, aggregation, grouping } = scope;
-  const tags = await readBothSources(scope, filter => aggregateByTag(executor, filter));
+  const tagAggregates = await readBothSources(scope, filter => aggregateByTag(executor, filter));
   // A value can be under several tags, so the overall value cannot be derived from them.
-  const buckets = await readBothSources(scope, filter =>
+  const aggregates = await readBothSources(scope, filter =>
     aggregateByTime(executor, filter, grouping),
   );
-  return listMeasures(scope, buckets).map(measure => {
+  return listMeasures(scope, aggregates).map(measure => {
     const currency = getCurrency(measure);
     return {
       measure,
-      points: buildTagPoints(filterByCurrency(tags, currency), aggregation, measure),
-      overallValue: applyAggregation(aggregation, filterByCurrency(buckets, currency), measure),
+      points: buildTagPoints(filterByCurrency(tagAggregates, currency), aggregation, measure),
+      overallValue: applyAggregation(aggregation, filterByCurrency(aggregates, currency), measure),
     };
   });
 }
@@ -84,7 +85,7 @@ async function readBothSources<Row>(
   return [...itemRows, ...entryRows];
 }
 
-/** A count has no currency. Amounts have one measure each, or the default one if there are none. */
+/** A count spans all currencies. Other results have one measure per currency, and at least one. */
 function listMeasures(
   { field, aggregation, defaultCurrency }: FieldScope,
   groups: CurrencyGroup[],

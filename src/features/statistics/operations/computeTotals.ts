@@ -2,6 +2,7 @@ import { aggregateByTime, type FieldAggregate } from '../../../db/statistics/agg
 import type { Field, FieldOfType } from '../../../domain/field';
 import { compareDescending, mergeAggregates } from '../../../domain/statistics/aggregate';
 import { filterByCurrency, listCurrencies } from '../../../domain/statistics/currencyGroups';
+import { listTimeBuckets } from '../../../domain/statistics/dayRange';
 import { type CategoryField, listCategoryFields } from '../../../domain/statistics/definition';
 import type { CurrencyTotal, FieldTotal, Subtotal } from '../../../domain/statistics/report';
 import { buildTimeSeries } from '../../../domain/statistics/series';
@@ -14,6 +15,7 @@ export async function computeTotals(scope: StatisticsScope): Promise<CurrencyTot
   const filter = { fields: categoryFields.map(({ field }) => field), range };
   const allItems = await aggregateByTime(executor, { ...filter, source: 'items' }, grouping);
   const allEntries = await aggregateByTime(executor, { ...filter, source: 'entries' }, grouping);
+  const buckets = listTimeBuckets(grouping);
 
   return listCurrencies([...allItems, ...allEntries], defaultCurrency).map(currency => {
     const items = filterByCurrency(allItems, currency);
@@ -21,7 +23,7 @@ export async function computeTotals(scope: StatisticsScope): Promise<CurrencyTot
     const measure = { kind: 'amount', currency } as const;
     return {
       currency,
-      series: buildTimeSeries([...items, ...entries], grouping, 'sum', measure),
+      series: buildTimeSeries([...items, ...entries], buckets, 'sum', measure),
       breakdown: buildBreakdown(categoryFields, items, entries),
     };
   });

@@ -1,0 +1,119 @@
+import type { Locator, Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+
+import { defineScenes, expect, pickDate } from '../support';
+
+function getButton(page: Page, name: string): Locator {
+  return page.getByRole('button', { name }).last();
+}
+
+async function pressButton(page: Page, name: string): Promise<void> {
+  await getButton(page, name).click();
+}
+
+async function chooseOption(page: Page, name: string): Promise<void> {
+  await page.getByRole('radio', { name, exact: true }).last().click();
+}
+
+/** Presses `button`, and waits until the sheet that it closes has gone. */
+async function closeSheet(button: Locator): Promise<void> {
+  await button.click();
+  await expect(button).toBeHidden();
+}
+
+async function scrollToTop(locator: Locator): Promise<void> {
+  await locator.evaluate(element => element.scrollIntoView({ block: 'start' }));
+}
+
+function getHeading(page: Page, name: string): Locator {
+  return page.getByRole('heading', { name, exact: true });
+}
+
+async function openStatistics(page: Page, t: TFunction): Promise<void> {
+  await page.getByRole('tab', { name: t('navigation.tabs.Statistics') }).click();
+}
+
+async function showLast12Months(page: Page, t: TFunction): Promise<void> {
+  await chooseOption(page, t('statistics.period.units.custom'));
+  await closeSheet(getButton(page, t('statistics.range.presets.last12Months')));
+}
+
+defineScenes('statistics report', { dataset: 'sample' }, async ({ page, t, capture }) => {
+  await openStatistics(page, t);
+  await expect(getHeading(page, t('statistics.totals.title'))).toBeVisible();
+  await capture('statistics-month');
+
+  await chooseOption(page, t('statistics.period.units.week'));
+  await capture('statistics-week');
+  await pressButton(page, t('statistics.period.next'));
+  await expect(page.getByText(t('statistics.totals.empty'))).toBeVisible();
+  await capture('statistics-empty-period');
+
+  await chooseOption(page, t('statistics.period.units.custom'));
+  await pressButton(page, t('statistics.range.start'));
+  await pickDate(page, `${new Date().getFullYear() + 2}-01-01`);
+  await expect(page.getByText(t('validation.reversedRange'))).toBeVisible();
+  await capture('statistics-range');
+  await closeSheet(getButton(page, t('common.cancel')));
+
+  await showLast12Months(page, t);
+  const totalChart = page.getByRole('img', { name: /[$₩¥]/ }).first();
+  await totalChart.click();
+  await capture('statistics-selected-bar');
+  await page.getByRole('button', { name: /, \$/ }).click();
+  await expect(page.getByText(t('statistics.totals.byCategory'))).toBeVisible();
+  await capture('statistics-breakdown');
+  await closeSheet(getButton(page, t('common.close')));
+
+  await scrollToTop(getHeading(page, t('statistics.trend.title')));
+  await capture('statistics-trend');
+  await page
+    .getByRole('img', { name: t('templates.fields.weight') })
+    .first()
+    .click();
+  await capture('statistics-selected-point');
+  await pressButton(page, t('statistics.trend.field'));
+  await capture('statistics-trend-fields');
+  await page
+    .getByRole('radio', { name: t('templates.fields.price') })
+    .first()
+    .click();
+  await capture('statistics-trend-currencies');
+  await pressButton(page, `${t('statistics.trend.item')}, ${t('statistics.trend.allItems')}`);
+  await expect(page.getByRole('radio', { name: t('statistics.trend.allItems') })).toBeVisible();
+  await capture('statistics-trend-items');
+  await closeSheet(getButton(page, t('common.cancel')));
+
+  await scrollToTop(getHeading(page, t('statistics.activity')));
+  await capture('statistics-activity');
+  await scrollToTop(getHeading(page, t('statistics.custom.title')));
+  await capture('statistics-custom');
+  await pressButton(page, t('statistics.custom.allTags'));
+  await capture('statistics-tags');
+  await closeSheet(getButton(page, t('common.close')));
+  await scrollToTop(page.getByText('Average weight'));
+  await capture('statistics-gaps');
+});
+
+defineScenes('statistic builder', { dataset: 'sample' }, async ({ page, t, capture }) => {
+  await openStatistics(page, t);
+  await showLast12Months(page, t);
+  await pressButton(page, t('statistics.custom.new'));
+  await expect(page.getByRole('img', { name: t('statistics.builder.preview') })).toBeVisible();
+  await capture('statistics-builder');
+
+  await pressButton(page, `${t('statistics.builder.field')}, `);
+  await capture('statistics-builder-fields');
+  await chooseOption(page, t('templates.fields.price'));
+  await pressButton(page, t('statistics.builder.grouping'));
+  await chooseOption(page, t('statistics.groupings.day'));
+  await pressButton(page, t('common.save'));
+  await expect(page.getByText(t('validation.required'))).toBeVisible();
+  await capture('statistics-builder-error');
+});
+
+defineScenes('statistics without items', { dataset: 'empty' }, async ({ page, t, capture }) => {
+  await openStatistics(page, t);
+  await expect(page.getByText(t('statistics.empty.title'))).toBeVisible();
+  await capture('statistics-empty');
+});
