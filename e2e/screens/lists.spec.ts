@@ -1,8 +1,14 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { defineScenes, expect, pressDialogButton } from '../support';
 
-const LONG_PRESS = { delay: 700 };
+/** Holds `target` until `result` appears. A fixed duration can count as a tap on a busy machine. */
+async function longPress(target: Locator, result: Locator) {
+  await target.hover();
+  await target.page().mouse.down();
+  await expect(result).toBeVisible();
+  await target.page().mouse.up();
+}
 
 function getButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true });
@@ -50,12 +56,13 @@ defineScenes('home', { dataset: 'sample' }, async ({ page, t, capture, device })
   await expect(getCard(page, '저지방 우유')).toBeVisible();
   await capture('home-saved-tab');
 
+  // Otherwise the alerts of the skipped days cover the header.
+  await device.setNotificationPermission('denied');
   await device.advanceClock({ days: 900 });
   await expect(page.getByText(t('home.noMatches.title'))).toBeVisible();
   await capture('home-no-matches');
 
-  await getTab(page, 'Expiring soon').click(LONG_PRESS);
-  await expect(page.getByText(t('tabs.deleteTab'))).toBeVisible();
+  await longPress(getTab(page, 'Expiring soon'), page.getByText(t('tabs.deleteTab')));
   await capture('home-tab-menu');
 });
 
@@ -75,7 +82,7 @@ defineScenes('category items', { dataset: 'sample' }, async ({ page, t, capture 
 });
 
 defineScenes('selection', { dataset: 'sample' }, async ({ page, t, capture }) => {
-  await getCard(page, 'Ethiopia Guji beans').click(LONG_PRESS);
+  await longPress(getCard(page, 'Ethiopia Guji beans'), page.getByRole('toolbar'));
   await page.getByRole('checkbox', { name: 'Wireless headphones' }).click();
   await capture('selection-two-items');
 
@@ -86,7 +93,7 @@ defineScenes('selection', { dataset: 'sample' }, async ({ page, t, capture }) =>
   await getButton(page, t('common.add')).click();
   await expect(page.getByText(t('selection.tagged', { count: 2 }))).toBeVisible();
 
-  await getCard(page, 'Greek yogurt').click(LONG_PRESS);
+  await longPress(getCard(page, 'Greek yogurt'), page.getByRole('toolbar'));
   await getButton(page, t('common.delete')).click();
   await expect(getButton(page, t('common.undo'))).toBeVisible();
   await capture('selection-deleted');
@@ -97,7 +104,7 @@ defineScenes('trash', { dataset: 'sample' }, async ({ page, t, capture }) => {
   await expect(getCard(page, 'Baby spinach')).toBeVisible();
   await capture('trash-list');
 
-  await getCard(page, 'Baby spinach').click(LONG_PRESS);
+  await longPress(getCard(page, 'Baby spinach'), page.getByRole('toolbar'));
   await capture('trash-selection');
 
   await getButton(page, t('trash.restore')).click();

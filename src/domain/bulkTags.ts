@@ -1,10 +1,10 @@
+import { renameConflicts } from './backup/merge/renameConflicts';
 import { type Category, createField, getRepeatableFields } from './category';
 import { AppError } from './errors';
 import type { Field } from './field';
 import { type FieldValues, replaceValue } from './fieldValue';
-import { MAX_FIELD_COUNT, MAX_TAG_COUNT } from './limits';
+import { MAX_FIELD_COUNT, MAX_LABEL_LENGTH, MAX_TAG_COUNT } from './limits';
 import { normalizeTags } from './tags';
-import { getNameKey } from './text';
 import { validateValue } from './validateValue';
 
 /** Prefers a field that does not repeat, because there no later entry can supersede the tag. */
@@ -19,13 +19,14 @@ export function addTagsField(category: Category, label: string, now: number): Ca
   if (category.fields.length >= MAX_FIELD_COUNT) {
     throw new AppError('tooManyFields', { max: MAX_FIELD_COUNT });
   }
-  const takenKeys = new Set(category.fields.map(field => getNameKey(field.label)));
-  let uniqueLabel = label;
-  for (let number = 2; takenKeys.has(getNameKey(uniqueLabel)); number++) {
-    uniqueLabel = `${label} (${number})`;
-  }
-  const field = createField(uniqueLabel, { type: 'tags', options: {} }, now);
-  return { ...category, fields: [...category.fields, field], updatedAt: now };
+  const field = createField(label, { type: 'tags', options: {} }, now);
+  const fields = renameConflicts(
+    [...category.fields, field],
+    category.fields,
+    'label',
+    MAX_LABEL_LENGTH,
+  );
+  return { ...category, fields, updatedAt: now };
 }
 
 /** Returns a copy of `values` in which `field` also has `newTags`. */

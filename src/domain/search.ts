@@ -1,5 +1,4 @@
 import type { CalendarDay } from './calendarDay';
-import type { Condition } from './condition';
 import { DEFAULT_SORT, getCategoryFilter, type ItemFilter, type ItemQuery } from './itemQuery';
 import { MAX_NAME_LENGTH, MAX_SEARCH_LENGTH } from './limits';
 import { getTabFilter, type SavedTab } from './savedTab';

@@ -7,7 +7,7 @@ export const selection = {
   tagsFooter_one: 'Applies to {{count, number}} item. The tags it already has stay.',
   tagsFooter_other: 'Applies to {{count, number}} items. The tags they already have stay.',
   addField: 'Add a tags field',
-  addFieldFooter: 'A category needs a tags field before its items can be tagged.',
+  addFieldFooter: 'Items can only be tagged if their category has a tags field.',
   skippedFooter_one: '{{count, number}} item will be skipped, because it has no tags field.',
   skippedFooter_other: '{{count, number}} items will be skipped, because they have no tags field.',
   addingTags: 'Adding tags…',
