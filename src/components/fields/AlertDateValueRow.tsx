@@ -1,8 +1,8 @@
-import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 
 import type { ValueOfType } from '../../domain/fieldValue';
+import { describeAlertOffsets } from '../../i18n/describeAlertOffsets';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useNotificationPermission } from '../../store/useNotificationPermission';
 import { spacing } from '../../theme/tokens';
@@ -38,24 +38,13 @@ export function AlertDateValueRow({ label, value: { day, offsetsDays } }: AlertD
           tone="secondary"
         />
         <ReminderText variant="caption" tone="secondary">
-          {describeReminders(t, offsetsDays, time)}
+          {offsetsDays.length === 0
+            ? t('fields.alert.noReminder')
+            : [...describeAlertOffsets(t, offsetsDays), time].join(' · ')}
         </ReminderText>
       </ReminderLine>
     </LabeledRow>
   );
-}
-
-/** Returns text such as "On the day · 7, 30 days before · 9:00 AM". */
-function describeReminders(t: TFunction, offsetsDays: readonly number[], time: string): string {
-  if (offsetsDays.length === 0) return t('fields.alert.noReminder');
-  const parts: string[] = [];
-  if (offsetsDays.includes(0)) parts.push(t('fields.alert.onTheDay'));
-  const positiveOffsets = offsetsDays.filter(days => days > 0);
-  if (positiveOffsets.length > 0) {
-    const count = Math.max(...positiveOffsets);
-    parts.push(t('fields.alert.daysBefore', { days: positiveOffsets.join(', '), count }));
-  }
-  return [...parts, time].join(' · ');
 }
 
 const ReminderLine = styled.View`

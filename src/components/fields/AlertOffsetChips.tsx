@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 
 import { ALERT_OFFSETS_DAYS, type AlertOffsetDays, normalizeOffsets } from '../../domain/alert';
+import { describeAlertOffsets } from '../../i18n/describeAlertOffsets';
 import { spacing } from '../../theme/tokens';
 import { Chip } from '../primitives/Chip';
 import { ChipRow } from '../primitives/ChipRow';
-import { formatAlertOffset } from './formatAlertOffset';
 
 interface AlertOffsetChipsProps {
   value: readonly AlertOffsetDays[];
@@ -31,7 +31,7 @@ export function AlertOffsetChips({ value, onChange }: AlertOffsetChipsProps) {
           role="checkbox"
           placement="surface"
           label={days === 0 ? t('fields.alert.onTheDay') : t('fields.alert.daysShort', { days })}
-          accessibilityLabel={formatAlertOffset(t, days)}
+          accessibilityLabel={describeAlertOffsets(t, [days])[0]}
           isSelected={value.includes(days)}
           onPress={() => toggleOffset(days)}
         />

@@ -24,5 +24,5 @@ export function NotificationsOffBanner() {
 
 // Cancels the page margins of Banner, which the row already supplies.
 const Container = styled.View`
-  margin: ${spacing.xs}px -${spacing.lg}px -${spacing.sm}px;
+  margin: ${spacing.sm}px -${spacing.lg}px -${spacing.sm}px;
 `;

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import type { LayoutChangeEvent } from 'react-native';
 import { styled } from 'styled-components/native';
 
 import { Icon, toIconName } from '../../../components/primitives/Icon';
@@ -16,15 +15,14 @@ const TILE_SIZE = 56;
 interface ItemHeadingProps extends LoadedItem {
   /** Draws the category's icon on a large tile, for an item without photos. */
   hasIconTile: boolean;
-  onLayout: (event: LayoutChangeEvent) => void;
 }
 
-export function ItemHeading({ item, category, hasIconTile, onLayout }: ItemHeadingProps) {
+export function ItemHeading({ item, category, hasIconTile }: ItemHeadingProps) {
   const updateText = useUpdateText(item.updatedAt);
   const icon = toIconName(category.icon);
 
   return (
-    <Container onLayout={onLayout}>
+    <Container>
       {hasIconTile && <IconTile icon={icon} color={category.color} size={TILE_SIZE} />}
       <Texts>
         <Text role="heading" variant="figure" selectable>

@@ -1,17 +1,12 @@
-import { ScrollView } from 'react-native';
-
 import { PhotoCarousel } from '../../../components/photos/PhotoCarousel';
 import { Header } from '../../../components/screens/Header';
-import { useScrollProps } from '../../../components/screens/useScrollProps';
+import { ScrollScreen } from '../../../components/screens/Screen';
 import type { ScreenProps } from '../../../navigation/types';
 import { ItemHeading } from '../components/ItemHeading';
 import { ItemLoader, type LoadedItem } from '../components/ItemLoader';
 import { ItemValues } from '../components/ItemValues';
 import { TrashedItemNotice } from '../components/TrashedItemNotice';
-import { useHeadingVisibility } from '../hooks/useHeadingVisibility';
 import { useItemHeaderActions } from '../hooks/useItemHeaderActions';
-
-const SCROLL_EVENT_INTERVAL_MS = 50;
 
 export function ItemDetailScreen({ route }: ScreenProps<'ItemDetail'>) {
   return (
@@ -22,8 +17,6 @@ export function ItemDetailScreen({ route }: ScreenProps<'ItemDetail'>) {
 }
 
 function ItemDetailContent({ item, category }: LoadedItem) {
-  const scrollProps = useScrollProps();
-  const heading = useHeadingVisibility();
   const headerActions = useItemHeaderActions(item, category);
   const photos = category.fields.flatMap(field => {
     const value = item.values[field.id];
@@ -31,21 +24,12 @@ function ItemDetailContent({ item, category }: LoadedItem) {
   });
 
   return (
-    <ScrollView
-      {...scrollProps}
-      scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
-      onScroll={heading.handleScroll}
-    >
-      <Header title={heading.isVisible ? '' : item.title} right={headerActions} />
+    <ScrollScreen>
+      <Header title="" right={headerActions} />
       {item.deletedAt !== null && <TrashedItemNotice itemId={item.id} deletedAt={item.deletedAt} />}
       <PhotoCarousel photos={photos} />
-      <ItemHeading
-        item={item}
-        category={category}
-        hasIconTile={photos.length === 0}
-        onLayout={heading.handleLayout}
-      />
+      <ItemHeading item={item} category={category} hasIconTile={photos.length === 0} />
       <ItemValues item={item} category={category} />
-    </ScrollView>
+    </ScrollScreen>
   );
 }
