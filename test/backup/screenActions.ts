@@ -1,3 +1,5 @@
+import { createTestContext } from '../createTestContext';
+import type { TestServicesOptions } from '../fakes/createTestServices';
 import { renderApp } from '../renderApp';
 import { openTab, pressButton, pressDialogButton, typeText } from '../userActions';
 
@@ -7,8 +9,8 @@ export async function openBackupScreen(): Promise<void> {
 }
 
 /** Launches a fresh install, and picks a file from its empty Home. */
-export async function pickOnNewInstall(content: Uint8Array) {
-  const app = await renderApp();
+export async function pickOnNewInstall(content: Uint8Array, options?: TestServicesOptions) {
+  const app = await renderApp(await createTestContext(options));
   app.services.documentPicker.queueDocument({ name: 'backup.ist', content });
   await pressButton('Restore a backup');
   await pressButton('Choose file');

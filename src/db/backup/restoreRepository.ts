@@ -28,6 +28,11 @@ export async function countStoredRecords(executor: Executor): Promise<StoredCoun
   };
 }
 
+export async function hasScheduledAlerts(executor: Executor): Promise<boolean> {
+  const rows = await executor.execute(sql`SELECT id FROM alert WHERE state = 'scheduled' LIMIT 1`);
+  return rows.length > 0;
+}
+
 /** Deletes everything except the settings. The other tables' rows cascade. */
 export async function deleteAllRecords(transaction: Transaction): Promise<void> {
   for (const table of ['item', 'category', 'saved_tab', 'custom_statistic']) {

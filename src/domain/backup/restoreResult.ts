@@ -29,6 +29,8 @@ export interface RestoreResult {
   renamedCategories: { oldName: string; newName: string }[];
   /** The backup's items that stay in Trash, because trashing them was the later update. */
   trashedItemIds: string[];
+  /** Whether any item on the device now has an alert ahead. */
+  hasAlerts: boolean;
 }
 
 export function createRestoreResult(): RestoreResult {
@@ -36,6 +38,7 @@ export function createRestoreResult(): RestoreResult {
     counts: { added: {}, updated: {}, kept: {} },
     renamedCategories: [],
     trashedItemIds: [],
+    hasAlerts: false,
   };
 }
 

@@ -24,7 +24,8 @@ export function ScopeGroup({ scope, onChange }: ScopeGroupProps) {
   const categories = useCategories();
   const { data: itemCounts } = useCategoryItemCountsQuery();
   const { data: tabs } = useListTabsQuery();
-  const [openSheet, setOpenSheet] = useState<'categories' | 'tab' | null>(null);
+  const [isCategorySheetOpen, setIsCategorySheetOpen] = useState(false);
+  const [isTabSheetOpen, setIsTabSheetOpen] = useState(false);
 
   const categoryIds = scope.kind === 'categories' ? scope.categoryIds : [];
   const categoryNames = categories
@@ -50,7 +51,7 @@ export function ScopeGroup({ scope, onChange }: ScopeGroupProps) {
           title={t('backup.export.categories')}
           subtitle={categoryNames.join(t('backup.counts.separator'))}
           isSelected={scope.kind === 'categories'}
-          onPress={() => setOpenSheet('categories')}
+          onPress={() => setIsCategorySheetOpen(true)}
         />
         <RadioRow
           icon="filter-variant"
@@ -59,10 +60,10 @@ export function ScopeGroup({ scope, onChange }: ScopeGroupProps) {
           subtitle={hasNoTabs ? t('backup.export.noTabs') : tab?.name}
           isSelected={scope.kind === 'tab'}
           isDisabled={hasNoTabs}
-          onPress={() => setOpenSheet('tab')}
+          onPress={() => setIsTabSheetOpen(true)}
         />
       </Group>
-      {openSheet === 'categories' && (
+      {isCategorySheetOpen && (
         <MultiOptionSheet
           title={t('backup.contents.categories')}
           options={categories.map(category => ({
@@ -75,16 +76,16 @@ export function ScopeGroup({ scope, onChange }: ScopeGroupProps) {
           values={categoryIds}
           isRequired
           onDone={selectedIds => onChange({ kind: 'categories', categoryIds: selectedIds })}
-          onClose={() => setOpenSheet(null)}
+          onClose={() => setIsCategorySheetOpen(false)}
         />
       )}
-      {openSheet === 'tab' && tabs && (
+      {isTabSheetOpen && tabs && (
         <OptionSheet
-          title={t('backup.export.tab')}
+          title={t('backup.export.tabs')}
           options={tabs.map(({ id, name }) => ({ value: id, label: name }))}
           value={tab?.id}
           onSelect={tabId => onChange({ kind: 'tab', tab: getRequired(indexById(tabs), tabId) })}
-          onClose={() => setOpenSheet(null)}
+          onClose={() => setIsTabSheetOpen(false)}
         />
       )}
     </>

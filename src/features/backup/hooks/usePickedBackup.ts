@@ -23,6 +23,7 @@ export function usePickedBackup() {
   const dialog = useDialog();
   const runTask = useTask();
   const [{ backup, error }, setState] = useState<PickState>({});
+  const releaseBackup = () => setState({});
 
   useEffect(() => {
     return () => {
@@ -63,6 +64,7 @@ export function usePickedBackup() {
   async function pickBackup(): Promise<void> {
     const document = await context.services.documentPicker.pickDocument();
     if (!document) return;
+    releaseBackup();
     try {
       const openedBackup = await runTask({ label: t('backup.restore.opening') }, () =>
         openBackup(context, document),
@@ -74,5 +76,5 @@ export function usePickedBackup() {
     }
   }
 
-  return { backup, error, pickBackup, releaseBackup: () => setState({}) };
+  return { backup, error, pickBackup, releaseBackup };
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDialog } from '../../../components/overlays/useDialog';
 import { useTask } from '../../../components/overlays/useTask';
 import type { RestoreMode, RestoreResult } from '../../../domain/backup/restoreResult';
+import { useNotificationPermission } from '../../../store/useNotificationPermission';
 import { useOperationContext } from '../../../store/useOperationContext';
 import { useApplyBackupMutation } from '../api';
 import type { CheckedBackup } from '../operations/checkBackup';
@@ -19,6 +20,7 @@ export function useRestoreBackup() {
   const dialog = useDialog();
   const runTask = useTask();
   const [applyBackup] = useApplyBackupMutation();
+  const { requestPermission } = useNotificationPermission();
 
   function confirmSkippedPhotos(count: number): Promise<boolean> {
     return dialog.confirm({
@@ -40,6 +42,8 @@ export function useRestoreBackup() {
       { label: t('backup.restore.restoring'), isCancellable: true },
       task => applyBackup({ backup, photos, mode, task }).unwrap(),
     );
+    // On a new phone no alert has been set yet, so nothing else would ask.
+    if (result.hasAlerts) void requestPermission();
     return { ...result, skippedPhotoCount };
   };
 }

@@ -4,6 +4,7 @@ import type { OperationContext } from '../../operationContext';
 import {
   type BackupKey,
   createEnvelopeDecipher,
+  finishDecryption,
   NONCE_BYTE_COUNT,
   startEnvelope,
   TAG_BYTE_COUNT,
@@ -84,11 +85,6 @@ export async function moveEntryToFile(
     throwIfCancelled(task);
     return fileSystem.appendBytes(destinationPath, decipher.update(chunk));
   });
-  try {
-    // GCM is a stream mode, so final only authenticates and returns no bytes.
-    decipher.final();
-  } catch (cause) {
-    throw new AppError('backupDamaged', { entryName }, { cause });
-  }
+  await fileSystem.appendBytes(destinationPath, finishDecryption(decipher, 'backupDamaged'));
   await fileSystem.remove(path);
 }

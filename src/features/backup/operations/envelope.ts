@@ -1,7 +1,7 @@
 import { Buffer } from 'buffer';
 
 import type { Encryption } from '../../../domain/backup/format/manifest';
-import { AppError } from '../../../domain/errors';
+import { AppError, type ErrorCode } from '../../../domain/errors';
 import type { Crypto, GcmDecipher } from '../../../services/crypto';
 
 // An envelope is nonce ‖ ciphertext ‖ tag. Its name is authenticated, so entries cannot be swapped.
@@ -41,6 +41,15 @@ export function createEnvelopeDecipher(
   decipher.setAAD(new TextEncoder().encode(name));
   decipher.setAuthTag(tag);
   return decipher;
+}
+
+/** Returns the remaining plaintext. Native errors differ, so any of them means a wrong tag. */
+export function finishDecryption(decipher: GcmDecipher, errorCode: ErrorCode): Uint8Array {
+  try {
+    return decipher.final();
+  } catch (cause) {
+    throw new AppError(errorCode, {}, { cause });
+  }
 }
 
 function encodeBase64(...parts: Uint8Array[]): string {
@@ -84,10 +93,6 @@ export async function deriveVerifiedKey(
     nonce: verifier.slice(0, NONCE_BYTE_COUNT),
     tag: verifier.slice(-TAG_BYTE_COUNT),
   });
-  try {
-    decipher.final();
-  } catch (cause) {
-    throw new AppError('backupWrongPassword', {}, { cause });
-  }
+  finishDecryption(decipher, 'backupWrongPassword');
   return key;
 }

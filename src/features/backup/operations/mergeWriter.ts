@@ -1,5 +1,5 @@
 import { readDefinitions } from '../../../db/backup/exportRepository';
-import { assertUniqueChildIds } from '../../../db/backup/restoreRepository';
+import { assertUniqueChildIds, hasScheduledAlerts } from '../../../db/backup/restoreRepository';
 import { writeCategory } from '../../../db/categoryRepository';
 import { writeCustomStatistic } from '../../../db/customStatisticRepository';
 import type { Transaction } from '../../../db/database';
@@ -78,7 +78,7 @@ export async function openMergeWriter(
     }
     const merged = { categories: categories.listCategories(), tabs, statistics };
     countDefinitions(result, { local, incoming, merged });
-    return result;
+    return { ...result, hasAlerts: await hasScheduledAlerts(transaction) };
   }
 
   await writeChangedCategories();

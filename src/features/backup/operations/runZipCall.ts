@@ -20,6 +20,7 @@ export function runZipCall<Result>(
       return await call(zip);
     } finally {
       task.signal?.removeEventListener('abort', handleAbort);
+      // Replaces the library's own rejection of a cancelled call.
       throwIfCancelled(task);
     }
   });

@@ -41,7 +41,6 @@ export function BackupRestoreScreen({ navigation }: ScreenProps<'BackupRestore'>
         <QueryContent query={storedCountsQuery}>
           {storedCounts => (
             <RestoreReview
-              key={backup.stagingDirectory}
               backup={backup}
               storedCounts={storedCounts}
               onRestore={mode => handleRestore(backup, mode)}

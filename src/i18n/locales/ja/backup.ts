@@ -48,6 +48,7 @@ export const backup: Translation<typeof english> = {
     allItemsHint: '全体のバックアップ',
     categories: '選んだカテゴリ',
     tab: '保存したタブ',
+    tabs: '保存したタブ',
     noTabs: '保存したタブはありません',
     trashNote: 'ゴミ箱のアイテムは含まれません。',
     usePassword: 'パスワードで保護',

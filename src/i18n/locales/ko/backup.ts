@@ -47,6 +47,7 @@ export const backup: Translation<typeof english> = {
     allItemsHint: '전체 백업',
     categories: '선택한 카테고리',
     tab: '저장한 탭',
+    tabs: '저장한 탭',
     noTabs: '저장한 탭이 없어요',
     trashNote: '휴지통에 있는 항목은 제외돼요.',
     usePassword: '비밀번호로 보호',
