@@ -14,6 +14,7 @@ interface SheetHeaderProps {
   onConfirm(): void;
 }
 
+/** Unlike HeaderBar, has no page background, which would hide the top of the sheet in dark mode. */
 export function SheetHeader({
   title,
   cancelLabel,

@@ -60,13 +60,17 @@ export function Dialog({
         contentContainerStyle={styles.content}
       >
         <LibraryDialog.Title
+          lineBreakStrategyIOS="hangul-word"
           accessibilityRole="header"
           style={[styles.title, { color: colors.text }]}
         >
           {title}
         </LibraryDialog.Title>
         {message ? (
-          <LibraryDialog.Description style={[styles.message, { color: colors.textSecondary }]}>
+          <LibraryDialog.Description
+            lineBreakStrategyIOS="hangul-word"
+            style={[styles.message, { color: colors.textSecondary }]}
+          >
             {message}
           </LibraryDialog.Description>
         ) : null}
