@@ -10,7 +10,7 @@ import { type NumberSeparators, parseDecimal } from './decimal';
 import { type FieldDraft, parseDraft } from './fieldDraft';
 import type { FieldValue } from './fieldValue';
 import { MAX_LABEL_LENGTH } from './limits';
-import { cleanText, splitSearchTerms } from './text';
+import { cleanText, normalizeSearchText, splitSearchTerms } from './text';
 import {
   acceptValue,
   type ParseResult,
@@ -18,7 +18,7 @@ import {
   validateLength,
   type ValidationIssue,
 } from './validation';
-import { getMatchKey } from './valueKeys';
+import { getMatchKey, getPhoneTerm } from './valueKeys';
 
 export type ConditionIssues = Partial<
   Record<'category' | 'subject' | OperandName, ValidationIssue>
@@ -70,8 +70,10 @@ function parseFieldCondition(
     case 'isOff':
       return { condition: { ...reference, operator } };
     case 'contains':
-    case 'hasTag':
-      return buildResult(parseTerm(operand), value => ({ ...reference, operator, value }));
+    case 'hasTag': {
+      const term = reference.fieldType === 'phone' ? parsePhoneTerm(operand) : parseTerm(operand);
+      return buildResult(term, value => ({ ...reference, operator, value }));
+    }
     case 'withinNextDays':
       return buildResult(parseDayCount(operand, separators), value => ({
         ...reference,
@@ -132,6 +134,14 @@ function parseTerm(operand: FieldDraft): ParseResult<string> {
   const issue =
     splitSearchTerms(text).length === 0 ? REQUIRED : validateLength(text, MAX_LABEL_LENGTH);
   return issue ? rejectValue(issue) : acceptValue(text);
+}
+
+/** A phone field is compared by its digits, so other text would match nothing. */
+function parsePhoneTerm(operand: FieldDraft): ParseResult<string> {
+  const term = parseTerm(operand);
+  return term.isValid && getPhoneTerm(normalizeSearchText(term.value)) === null
+    ? rejectValue({ code: 'invalidNumber' })
+    : term;
 }
 
 function parseDayCount(operand: FieldDraft, separators: NumberSeparators): ParseResult<number> {

@@ -10,6 +10,12 @@ export type FieldDestination = string;
 /** The destinations that the user chose, keyed by source field id. */
 export type FieldOverrides = Record<string, FieldDestination>;
 
+export interface FieldOverride {
+  sourceCategory: Category;
+  fieldId: string;
+  destination: FieldDestination;
+}
+
 /** Returns the fields of `targetCategory` that `field` can be mapped to. */
 export function listCandidateFields(field: Field, targetCategory: Category): Field[] {
   return targetCategory.fields.slice(1).filter(({ type }) => type === field.type);
@@ -18,9 +24,7 @@ export function listCandidateFields(field: Field, targetCategory: Category): Fie
 /** An item has one value per field, so a field of the same category gives up `destination`. */
 export function setFieldOverride(
   overrides: FieldOverrides,
-  sourceCategory: Category,
-  fieldId: string,
-  destination: FieldDestination,
+  { sourceCategory, fieldId, destination }: FieldOverride,
 ): FieldOverrides {
   const isExclusive = destination !== NEW_FIELD && destination !== DROP_FIELD;
   const newOverrides = { ...overrides };

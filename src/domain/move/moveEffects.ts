@@ -1,14 +1,14 @@
 import { type Category, isStatisticsDateField } from '../category';
 import { canBeRequired, type Field } from '../field';
 import { MAX_FIELD_COUNT } from '../limits';
-import { type FieldDestination, NEW_FIELD } from './fieldOverrides';
+import { type FieldOverride, NEW_FIELD } from './fieldOverrides';
 import type { FieldMapping, MovePlan } from './planMove';
 
 /**
  * A change of the day that dates items' own values, in statistics and against their entries. An
  * undefined field stands for the day on which an item was created.
  */
-export interface DateChange {
+interface DateChange {
   sourceCategory: Category;
   oldField: Field | undefined;
   newField: Field | undefined;
@@ -52,17 +52,18 @@ export function listDateChanges({ sources, targetCategory }: MovePlan): DateChan
   });
 }
 
-/**
- * Returns the destination in which a source's statistics date keeps that role. There is none if
- * the move already adds another source's statistics date.
- */
-export function findStatisticsDateDestination({
-  storedTarget,
-  targetCategory,
-}: MovePlan): FieldDestination | undefined {
-  return targetCategory.fields.some(isStatisticsDateField)
-    ? storedTarget.category.fields.find(isStatisticsDateField)?.id
-    : NEW_FIELD;
+/** Returns the overrides that keep as many of the sources' statistics dates as the target allows. */
+export function listDateKeepingOverrides(plan: MovePlan): FieldOverride[] {
+  const storedDateField = plan.storedTarget.category.fields.find(isStatisticsDateField);
+  const destination = storedDateField?.id ?? NEW_FIELD;
+  const overrides = listDateChanges(plan).flatMap(({ sourceCategory, oldField }) =>
+    oldField ? [{ sourceCategory, fieldId: oldField.id, destination }] : [],
+  );
+  if (storedDateField) {
+    return overrides;
+  }
+  // Only one added field can become the statistics date.
+  return plan.targetCategory.fields.some(isStatisticsDateField) ? [] : overrides.slice(0, 1);
 }
 
 /** Returns the target's required fields to which some source category brings no value. */

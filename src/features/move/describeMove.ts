@@ -7,7 +7,6 @@ import { MAX_CHOICE_COUNT } from '../../domain/limits';
 import type { FieldConflict } from '../../domain/move/fieldConflict';
 import {
   countAddedFields,
-  type DateChange,
   listDateChanges,
   listDroppedFields,
   listUnfilledRequiredFields,
@@ -83,30 +82,41 @@ export function listTargetEffects(t: TFunction, plan: MovePlan): string[] {
   ].filter(sentence => sentence !== false);
 }
 
-export function describeDateChange(
-  t: TFunction,
-  { sourceCategory, oldField, newField }: DateChange,
-): string {
+/** Returns one sentence for all source categories, or null if no item's date changes. */
+export function describeDateChanges(t: TFunction, plan: MovePlan): string | null {
+  const changes = listDateChanges(plan);
+  const [change] = changes;
+  if (!change) return null;
+  if (changes.length > 1) {
+    const names = changes
+      .map(({ sourceCategory }) => sourceCategory.name)
+      .join(t('move.listSeparator'));
+    return t('move.dateChange.summary', { names });
+  }
+
   const describeDate = (field: Field | undefined) =>
     field ? t('move.dateChange.field', { label: field.label }) : t('move.dateChange.createdDay');
   return t('move.dateChange.message', {
-    name: sourceCategory.name,
-    from: describeDate(oldField),
-    to: describeDate(newField),
+    name: change.sourceCategory.name,
+    from: describeDate(change.oldField),
+    to: describeDate(change.newField),
   });
 }
 
-/** Returns what the user must confirm before the move, or null if it keeps everything as it is. */
-export function describeLosses(t: TFunction, plan: MovePlan): string | null {
-  const dropLines = listDroppedFields(plan).map(mapping =>
+function describeDroppedFields(t: TFunction, plan: MovePlan): string | null {
+  const descriptions = listDroppedFields(plan).map(mapping =>
     t('move.confirm.droppedField', {
       label: mapping.field.label,
       content: describeContent(t, mapping),
     }),
   );
-  const paragraphs = [
-    ...(dropLines.length > 0 ? [[t('move.confirm.dropped'), ...dropLines].join('\n')] : []),
-    ...listDateChanges(plan).map(change => describeDateChange(t, change)),
-  ];
-  return paragraphs.length > 0 ? paragraphs.join('\n\n') : null;
+  return descriptions.length > 0
+    ? t('move.confirm.dropped', { fields: descriptions.join(t('move.listSeparator')) })
+    : null;
+}
+
+/** Returns what the user must confirm before the move, or null if there is nothing. */
+export function describeLosses(t: TFunction, plan: MovePlan): string | null {
+  const paragraphs = [describeDroppedFields(t, plan), describeDateChanges(t, plan)];
+  return paragraphs.filter(Boolean).join('\n\n') || null;
 }

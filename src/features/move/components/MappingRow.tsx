@@ -81,7 +81,7 @@ function useDestinationContent(plan: MovePlan, mapping: FieldMapping): Destinati
   }
   return {
     destination: storedField.id,
-    value: storedField.label,
+    value: t('move.toField', { label: storedField.label }),
     notes: [
       ...listFieldChangeNotes(t, storedField, plannedField),
       ...conflicts.map(conflict => describeConflict(t, conflict, field, storedField)),

@@ -1,31 +1,27 @@
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../components/primitives/Banner';
-import type { Action } from '../../../components/primitives/Button';
 import { MAX_FIELD_COUNT } from '../../../domain/limits';
-import {
-  countExcessFields,
-  type DateChange,
-  findStatisticsDateDestination,
-  listDateChanges,
-} from '../../../domain/move/moveEffects';
+import type { FieldOverride } from '../../../domain/move/fieldOverrides';
+import { countExcessFields, listDateKeepingOverrides } from '../../../domain/move/moveEffects';
 import type { MovePlan } from '../../../domain/move/planMove';
-import { describeDateChange } from '../describeMove';
-import type { SetDestination } from '../hooks/useMoveForm';
+import { describeDateChanges } from '../describeMove';
+
+interface MoveBannersProps {
+  plan: MovePlan;
+  onOverride: (overrides: FieldOverride[]) => void;
+}
 
 /** The problems that no single field's row can show. */
-export function MoveBanners({ plan, onChange }: { plan: MovePlan; onChange: SetDestination }) {
+export function MoveBanners({ plan, onOverride }: MoveBannersProps) {
   const { t } = useTranslation();
   const excessFieldCount = countExcessFields(plan);
-
-  function getKeepDateAction({ sourceCategory, oldField }: DateChange): Action | undefined {
-    const destination = findStatisticsDateDestination(plan);
-    if (!oldField || destination === undefined) return undefined;
-    return {
-      label: t('move.dateChange.keep'),
-      onPress: () => onChange(sourceCategory, oldField.id, destination),
-    };
-  }
+  const dateMessage = describeDateChanges(t, plan);
+  const dateOverrides = listDateKeepingOverrides(plan);
+  const keepDatesAction = {
+    label: t('move.dateChange.keep'),
+    onPress: () => onOverride(dateOverrides),
+  };
 
   return (
     <>
@@ -36,14 +32,13 @@ export function MoveBanners({ plan, onChange }: { plan: MovePlan; onChange: SetD
           message={t('move.fieldLimit.message', { count: excessFieldCount, max: MAX_FIELD_COUNT })}
         />
       )}
-      {listDateChanges(plan).map(change => (
+      {dateMessage !== null && (
         <Banner
-          key={change.sourceCategory.id}
           tone="warning"
-          message={describeDateChange(t, change)}
-          action={getKeepDateAction(change)}
+          message={dateMessage}
+          action={dateOverrides.length > 0 ? keepDatesAction : undefined}
         />
-      ))}
+      )}
     </>
   );
 }

@@ -17,7 +17,7 @@ interface MoveFormProps {
 
 export function MoveForm({ itemIds, inventory, initialTargetId }: MoveFormProps) {
   const { t } = useTranslation();
-  const { plan, editor, setTarget, setDestination, handleMove } = useMoveForm(
+  const { plan, editor, setTarget, addOverrides, handleMove } = useMoveForm(
     itemIds,
     inventory,
     initialTargetId,
@@ -33,13 +33,13 @@ export function MoveForm({ itemIds, inventory, initialTargetId }: MoveFormProps)
         onSave={handleMove}
       />
       <TargetGroup plan={plan} inventory={inventory} onChange={setTarget} />
-      <MoveBanners plan={plan} onChange={setDestination} />
+      <MoveBanners plan={plan} onOverride={addOverrides} />
       {plan.sources.map(source => (
         <SourceGroup
           key={source.category.id}
           plan={plan}
           source={source}
-          onChange={setDestination}
+          onOverride={addOverrides}
         />
       ))}
     </ScrollScreen>

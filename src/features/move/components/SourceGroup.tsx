@@ -5,18 +5,18 @@ import { Group } from '../../../components/lists/Group';
 import { Row } from '../../../components/lists/Row';
 import { Icon } from '../../../components/primitives/Icon';
 import { getTitleField } from '../../../domain/category';
+import type { FieldOverride } from '../../../domain/move/fieldOverrides';
 import type { MovePlan, SourcePlan } from '../../../domain/move/planMove';
-import type { SetDestination } from '../hooks/useMoveForm';
 import { MappingRow } from './MappingRow';
 
 interface SourceGroupProps {
   plan: MovePlan;
   source: SourcePlan;
-  onChange: SetDestination;
+  onOverride: (overrides: FieldOverride[]) => void;
 }
 
 /** Shows where each field of one source category goes. */
-export function SourceGroup({ plan, source, onChange }: SourceGroupProps) {
+export function SourceGroup({ plan, source, onOverride }: SourceGroupProps) {
   const { t } = useTranslation();
   const { category, fields, itemCount, trashedItemCount } = source;
 
@@ -28,7 +28,7 @@ export function SourceGroup({ plan, source, onChange }: SourceGroupProps) {
       <Row
         title={getTitleField(category).label}
         subtitle={t('move.valueCount', { count: itemCount })}
-        value={getTitleField(plan.targetCategory).label}
+        value={t('move.toField', { label: getTitleField(plan.targetCategory).label })}
         icon={FIELD_TYPE_ICONS.text}
         trailing={<Icon name="lock-outline" size={14} tone="muted" />}
       />
@@ -37,7 +37,9 @@ export function SourceGroup({ plan, source, onChange }: SourceGroupProps) {
           key={mapping.field.id}
           plan={plan}
           mapping={mapping}
-          onChange={destination => onChange(category, mapping.field.id, destination)}
+          onChange={destination =>
+            onOverride([{ sourceCategory: category, fieldId: mapping.field.id, destination }])
+          }
         />
       ))}
     </Group>

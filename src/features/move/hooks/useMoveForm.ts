@@ -5,20 +5,13 @@ import { useDialog } from '../../../components/overlays/useDialog';
 import { useSnackbar } from '../../../components/overlays/useSnackbar';
 import { useTask } from '../../../components/overlays/useTask';
 import { useEditor } from '../../../components/screens/useEditor';
-import type { Category } from '../../../domain/category';
-import { type FieldDestination, setFieldOverride } from '../../../domain/move/fieldOverrides';
+import { type FieldOverride, setFieldOverride } from '../../../domain/move/fieldOverrides';
 import { countMovedItems, listDroppedFields } from '../../../domain/move/moveEffects';
 import type { MoveInventory } from '../../../domain/move/moveInventory';
 import { type MoveRequest, planMove } from '../../../domain/move/planMove';
 import { useCategories } from '../../../store/useCategories';
 import { useMoveItemsMutation } from '../api';
 import { describeLosses } from '../describeMove';
-
-export type SetDestination = (
-  sourceCategory: Category,
-  fieldId: string,
-  destination: FieldDestination,
-) => void;
 
 /** Holds the chosen target and destinations. Nothing is written before `handleMove`. */
 export function useMoveForm(itemIds: string[], inventory: MoveInventory, initialTargetId: string) {
@@ -45,10 +38,9 @@ export function useMoveForm(itemIds: string[], inventory: MoveInventory, initial
       setRequest({ targetCategoryId, overrides: {} });
   }
 
-  const setDestination: SetDestination = (sourceCategory, fieldId, destination) => {
-    const overrides = setFieldOverride(request.overrides, sourceCategory, fieldId, destination);
-    setRequest({ ...request, overrides });
-  };
+  function addOverrides(newOverrides: FieldOverride[]) {
+    setRequest({ ...request, overrides: newOverrides.reduce(setFieldOverride, request.overrides) });
+  }
 
   async function confirmLosses(): Promise<boolean> {
     const message = describeLosses(t, plan);
@@ -70,5 +62,5 @@ export function useMoveForm(itemIds: string[], inventory: MoveInventory, initial
     showSnackbar(t('move.moved', { count, name }));
   }
 
-  return { plan, editor, setTarget, setDestination, handleMove };
+  return { plan, editor, setTarget, addOverrides, handleMove };
 }

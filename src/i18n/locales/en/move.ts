@@ -21,6 +21,7 @@ export const move = {
   valueCount_other: '{{count, number}} values',
   changeCount_one: '{{count, number}} logged change',
   changeCount_other: '{{count, number}} logged changes',
+  toField: '→ {{label}}',
   listSeparator: ', ',
   noUnit: 'no unit',
   statisticsDate: 'Date in statistics',
@@ -54,6 +55,7 @@ export const move = {
     message:
       'Items from “{{name}}” will be dated by {{to}} instead of {{from}}, in statistics and in their history.',
     field: '“{{label}}”',
+    summary: 'Items from {{names}} will get different dates in statistics and in their history.',
     createdDay: 'the day they were added',
     keep: 'Keep their dates',
   },
@@ -67,7 +69,7 @@ export const move = {
   confirm: {
     title_one: 'Move {{count, number}} item to “{{name}}”?',
     title_other: 'Move {{count, number}} items to “{{name}}”?',
-    dropped: 'This permanently deletes:',
+    dropped: 'This permanently deletes {{fields}}.',
     droppedField: '{{label}} ({{content}})',
   },
 };

@@ -17,6 +17,7 @@ export const move: Translation<typeof english> = {
   trashed_other: 'ゴミ箱にある{{count, number}}件は、移動後もゴミ箱に残ります。',
   valueCount_other: '値{{count, number}}件',
   changeCount_other: '変更履歴{{count, number}}件',
+  toField: '→ {{label}}',
   listSeparator: '、',
   noUnit: '単位なし',
   statisticsDate: '統計の基準日',
@@ -48,6 +49,7 @@ export const move: Translation<typeof english> = {
     message:
       '「{{name}}」から移動するアイテムは、統計と履歴の基準日が{{from}}から{{to}}に変わります。',
     field: '「{{label}}」',
+    summary: '{{names}}から移動するアイテムは、統計と履歴の基準日が変わります。',
     createdDay: '追加した日',
     keep: '基準日を引き継ぐ',
   },
@@ -58,7 +60,7 @@ export const move: Translation<typeof english> = {
   },
   confirm: {
     title_other: '{{count, number}}件を「{{name}}」に移動しますか？',
-    dropped: '次の内容は完全に削除されます。',
+    dropped: '{{fields}}は完全に削除されます。',
     droppedField: '{{label}}（{{content}}）',
   },
 };

@@ -17,6 +17,7 @@ export const move: Translation<typeof english> = {
   trashed_other: '휴지통에 있는 {{count, number}}개는 옮긴 뒤에도 휴지통에 남아요.',
   valueCount_other: '값 {{count, number}}개',
   changeCount_other: '변경 내역 {{count, number}}건',
+  toField: '→ {{label}}',
   listSeparator: ', ',
   noUnit: '단위 없음',
   statisticsDate: '통계 기준일',
@@ -47,6 +48,7 @@ export const move: Translation<typeof english> = {
   dateChange: {
     message: '‘{{name}}’에서 옮기는 항목은 통계와 기록에서 {{from}} 대신 {{to}} 기준으로 계산돼요.',
     field: '‘{{label}}’',
+    summary: '{{names}}에서 옮기는 항목은 통계와 기록의 기준일이 바뀌어요.',
     createdDay: '추가한 날',
     keep: '기준일 유지하기',
   },
@@ -57,7 +59,7 @@ export const move: Translation<typeof english> = {
   },
   confirm: {
     title_other: '항목 {{count, number}}개를 ‘{{name}}’ 카테고리로 옮길까요?',
-    dropped: '다음 내용이 영구 삭제돼요.',
+    dropped: '다음 내용이 영구 삭제돼요: {{fields}}',
     droppedField: '{{label}}({{content}})',
   },
 };

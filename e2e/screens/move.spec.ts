@@ -1,0 +1,32 @@
+import { defineScenes, expect, pressDialogButton } from '../support';
+import { chooseOption, closeSheetWith, getRow } from '../support/rows';
+
+defineScenes('move', { dataset: 'sample' }, async ({ page, t, capture }) => {
+  await getRow(page, 'Ethiopia Guji beans').click({ delay: 700 });
+  await getRow(page, 'Greek yogurt', 'checkbox').click();
+  await getRow(page, t('selection.move')).click();
+  await expect(page.getByText(t('move.chooseTargetHint'))).toBeVisible();
+  await capture('move-target');
+
+  await getRow(page, t('templates.names.food')).click();
+  await expect(getRow(page, t('move.moveTo'))).toBeVisible();
+  await capture('move-fields');
+
+  await chooseOption(page, t('move.moveTo'), t('templates.names.measurements'));
+  await getRow(page, t('templates.fields.weight')).click();
+  await expect(page.getByText(t('move.destination.newField'))).toBeVisible();
+  await capture('move-destination');
+  await closeSheetWith(getRow(page, t('templates.fields.weight'), 'radio'));
+  await chooseOption(page, t('templates.fields.shop'), t('move.destination.drop'));
+  await getRow(page, t('move.moveTo')).scrollIntoViewIfNeeded();
+  await capture('move-warnings');
+
+  await getRow(page, t('move.move')).click();
+  await expect(page.getByRole('alertdialog')).toBeVisible();
+  await capture('move-confirm');
+  await pressDialogButton(page, t('move.move'));
+  await expect(
+    page.getByText(t('move.moved', { count: 2, name: t('templates.names.measurements') })),
+  ).toBeVisible();
+  await capture('move-done');
+});
