@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { type LayoutChangeEvent, View } from 'react-native';
+import { View } from 'react-native';
 import { styled } from 'styled-components/native';
 
 import { BAR_MAX_FONT_SCALE, spacing } from '../../theme/tokens';
@@ -17,18 +17,15 @@ interface HeaderBarProps {
 
 /** A compact header with a centered title, for places where no native header can be used. */
 export function HeaderBar({ title, left, right, topInset }: HeaderBarProps) {
-  // Both sides take the width of the wider one, which keeps the title centered.
-  const [sideWidth, setSideWidth] = useState(0);
-
-  function handleSideLayout({ nativeEvent }: LayoutChangeEvent) {
-    setSideWidth(current => Math.max(current, Math.floor(nativeEvent.layout.width)));
-  }
+  const [leftWidth, setLeftWidth] = useState(0);
+  const [rightWidth, setRightWidth] = useState(0);
 
   return (
     <Container $topInset={topInset}>
-      <View style={{ minWidth: sideWidth }} onLayout={handleSideLayout}>
+      <View onLayout={event => setLeftWidth(event.nativeEvent.layout.width)}>
         <HeaderActions actions={left} />
       </View>
+      <Spacer $maxWidth={rightWidth - leftWidth} />
       <Title
         role="heading"
         variant="header"
@@ -38,7 +35,8 @@ export function HeaderBar({ title, left, right, topInset }: HeaderBarProps) {
       >
         {title}
       </Title>
-      <View style={{ minWidth: sideWidth, alignItems: 'flex-end' }} onLayout={handleSideLayout}>
+      <Spacer $maxWidth={leftWidth - rightWidth} />
+      <View onLayout={event => setRightWidth(event.nativeEvent.layout.width)}>
         <HeaderActions actions={right} />
       </View>
     </Container>
@@ -53,6 +51,13 @@ const Container = styled.View<{ $topInset: number }>`
   background-color: ${({ theme }) => theme.colors.background};
 `;
 
+// Pads the narrower side to center the title. It takes only free space, and takes it before Title.
+const Spacer = styled.View<{ $maxWidth: number }>`
+  max-width: ${({ $maxWidth }) => Math.max($maxWidth, 0)}px;
+  flex-grow: 1000;
+`;
+
 const Title = styled(Text)`
-  flex: 1;
+  flex-grow: 1;
+  flex-shrink: 1;
 `;
