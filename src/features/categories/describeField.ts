@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 
 import { type Category, getRepeatableFields, getTitleField } from '../../domain/category';
 import type { Field } from '../../domain/field';
+import { describeAlertOffsets } from '../../i18n/describeAlertOffsets';
 
 const SEPARATOR = ' · ';
 
@@ -51,14 +52,4 @@ function describeOptions(t: TFunction, field: Field, defaultCurrency: string): s
     case 'checkbox':
       return [];
   }
-}
-
-function describeAlertOffsets(t: TFunction, offsetsDays: readonly number[]): string[] {
-  const parts = offsetsDays.includes(0) ? [t('fields.alert.onTheDay')] : [];
-  const positiveOffsets = offsetsDays.filter(days => days > 0);
-  if (positiveOffsets.length > 0) {
-    const count = Math.max(...positiveOffsets);
-    parts.push(t('fields.alert.daysBefore', { days: positiveOffsets.join(', '), count }));
-  }
-  return parts;
 }
