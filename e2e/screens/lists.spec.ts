@@ -44,7 +44,7 @@ defineScenes('home without categories', { dataset: 'empty' }, async ({ page, t, 
   await capture('category-items-empty');
 });
 
-defineScenes('home', { dataset: 'sample' }, async ({ page, t, capture, device }) => {
+defineScenes('home', { dataset: 'sample' }, async ({ page, t, capture }) => {
   await expect(getCard(page, 'Greek yogurt')).toBeVisible();
   await capture('home-all');
 
@@ -56,9 +56,9 @@ defineScenes('home', { dataset: 'sample' }, async ({ page, t, capture, device })
   await expect(getCard(page, '저지방 우유')).toBeVisible();
   await capture('home-saved-tab');
 
-  // Otherwise the alerts of the skipped days cover the header.
-  await device.setNotificationPermission('denied');
-  await device.advanceClock({ days: 900 });
+  await longPress(getCard(page, '저지방 우유'), page.getByRole('toolbar'));
+  await getButton(page, t('common.all')).click();
+  await getButton(page, t('common.delete')).click();
   await expect(page.getByText(t('home.noMatches.title'))).toBeVisible();
   await capture('home-no-matches');
 

@@ -62,7 +62,7 @@ it.each([
 
 it.each([
   ['2027-01-07T12:00:00Z', 'Miso, Food, Deleted Jan 7, 28 days left'],
-  ['2026-12-01T12:00:00Z', 'Miso, Food, Deleted Dec 1, 2026, Deleting soon'],
+  ['2026-12-01T12:00:00Z', 'Miso, Food, Deleted Dec 1, Deleting soon'],
 ])('trashed at %s reads %j', async (time, expectedName) => {
   const { card } = await renderCard([], {}, { deletedAt: Date.parse(time) });
 

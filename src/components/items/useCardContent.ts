@@ -27,7 +27,7 @@ interface CardContent {
 
 export function useCardContent({ categoryId, values, deletedAt }: ItemSummary): CardContent {
   const { t } = useTranslation();
-  const { formatShortDay, formatValue } = useFormatters();
+  const { formatMonthDay, formatValue } = useFormatters();
   const { clock } = useServices();
   const { trashRetentionDays } = useSettings();
   const today = useToday();
@@ -49,7 +49,7 @@ export function useCardContent({ categoryId, values, deletedAt }: ItemSummary): 
   const dayCount = countDaysUntilPurge(deletedAt, clock.now(), trashRetentionDays);
   return {
     category,
-    detail: t('trash.deletedOn', { day: formatShortDay(toCalendarDay(deletedAt), today) }),
+    detail: t('trash.deletedOn', { day: formatMonthDay(toCalendarDay(deletedAt)) }),
     badge: {
       label: dayCount === 0 ? t('trash.expired') : t('trash.daysLeft', { count: dayCount }),
       tone: dayCount <= PURGE_WARNING_DAY_COUNT ? 'danger' : 'neutral',
