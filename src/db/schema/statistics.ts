@@ -14,8 +14,11 @@ export const STATISTICS_SCHEMA = [
 
   `CREATE INDEX item_by_created_day ON item (created_day) WHERE deleted_at IS NULL`,
   `CREATE INDEX repeat_entry_by_day ON repeat_entry (day, item_id)`,
-  `CREATE INDEX field_value_by_day ON field_value
-    (field_id, day, value_currency, value_number) WHERE value_number IS NOT NULL`,
-  `CREATE INDEX repeat_entry_value_by_day ON repeat_entry_value
-    (field_id, day, value_currency, value_number, item_id) WHERE value_number IS NOT NULL`,
+  // The month precedes the currency, so that monthly totals are read in index order, unsorted.
+  `CREATE INDEX field_value_by_month ON field_value
+    (field_id, substr(day, 1, 7), value_currency, day, value_number)
+    WHERE value_number IS NOT NULL`,
+  `CREATE INDEX repeat_entry_value_by_month ON repeat_entry_value
+    (field_id, substr(day, 1, 7), value_currency, day, value_number, item_id)
+    WHERE value_number IS NOT NULL`,
 ];

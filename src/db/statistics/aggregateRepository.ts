@@ -9,7 +9,7 @@ import {
   MERGED_AGGREGATE_COLUMNS,
   selectAggregates,
 } from './aggregateSql';
-import { buildValuesSql, type ValueFilter } from './filterSql';
+import { buildValuesSql, MONTH, type ValueFilter } from './filterSql';
 
 interface CurrencyKey {
   /** Null unless the values are amounts. */
@@ -29,14 +29,16 @@ export function aggregateByTime(
   filter: ValueFilter,
   grouping: TimeGrouping,
 ): Promise<FieldAggregate[]> {
-  // The inner grouping follows the index, so only its few rows per day are sorted.
+  // The inner grouping follows the index, so only its results are sorted. When it is by month,
+  // `day` is that of an arbitrary row, which is in the same bucket as all others of the month.
+  const isByMonth = grouping.unit === 'month' || grouping.unit === 'year';
   return selectAggregates<TimeKey>(
     executor,
     sql`SELECT ${buildBucketStartSql(grouping)} AS bucketStart, value_currency AS currency,
         (SELECT uuid FROM field WHERE id = field_id) AS fieldId, ${MERGED_AGGREGATE_COLUMNS}
       FROM (
         SELECT field_id, day, value_currency, ${AGGREGATE_COLUMNS} FROM ${buildValuesSql(filter)}
-        GROUP BY field_id, day, value_currency
+        GROUP BY field_id, ${MONTH}, value_currency ${isByMonth ? sql`` : sql`, day`}
       )
       GROUP BY bucketStart, field_id, value_currency
       ORDER BY bucketStart, field_id, value_currency`,

@@ -3,7 +3,14 @@ import type { TrendItem, ValueSource } from '../../domain/statistics/report';
 import { type Executor, selectCount, selectIds } from '../database';
 import { buildRowIdSql } from '../rowIds';
 import { type Sql, sql } from '../sql';
-import { buildValuesSql, IS_ACTIVE_NUMBER, VALUE_TABLES, type ValueFilter } from './filterSql';
+import type { FieldAggregate } from './aggregateRepository';
+import {
+  buildRangeSql,
+  buildValuesSql,
+  IS_ACTIVE_NUMBER,
+  VALUE_TABLES,
+  type ValueFilter,
+} from './filterSql';
 
 /** Bounds the time that choosing a default field takes. */
 const SAMPLE_SIZE = 100;
@@ -29,8 +36,7 @@ export async function findDefaultTrendFieldId(
   function buildValuesPerItemSql(source: ValueSource): Sql {
     return sql`(SELECT 1.0 * COUNT(*) / COUNT(DISTINCT item_id) FROM (
       SELECT item_id FROM ${VALUE_TABLES[source]}
-      WHERE field_id = field.id AND day BETWEEN ${range.start} AND ${range.end}
-        AND ${IS_ACTIVE_NUMBER}
+      WHERE field_id = field.id AND ${buildRangeSql(range)} AND ${IS_ACTIVE_NUMBER}
       LIMIT ${SAMPLE_SIZE}))`;
   }
 
@@ -44,11 +50,11 @@ export async function findDefaultTrendFieldId(
   return fieldId;
 }
 
-/** Returns the earliest or the latest matching value. Values of one day are in creation order. */
+/** Of the values in one day's aggregate, returns the one that was created first or last. */
 export async function findBoundaryValue(
   executor: Executor,
   filter: ValueFilter,
-  currency: string | null,
+  { bucketStart: day, currency }: FieldAggregate,
   boundary: 'earliest' | 'latest',
 ): Promise<bigint | null> {
   const direction = boundary === 'earliest' ? sql`ASC` : sql`DESC`;
@@ -57,9 +63,10 @@ export async function findBoundaryValue(
       ? sql`created_at ${direction}, entry_id ${direction}`
       : sql`(SELECT created_at FROM item WHERE id = item_id) ${direction}, item_id ${direction}`;
   const [row] = await executor.execute<{ scaled: number }>(
-    sql`SELECT value_number AS scaled FROM ${buildValuesSql(filter)}
+    sql`SELECT value_number AS scaled
+      FROM ${buildValuesSql({ ...filter, range: { start: day, end: day } })}
       WHERE value_currency IS ${currency}
-      ORDER BY field_id ${direction}, day ${direction}, ${creationOrder} LIMIT 1`,
+      ORDER BY ${creationOrder} LIMIT 1`,
   );
   return row ? BigInt(row.scaled) : null;
 }

@@ -60,7 +60,8 @@ async function computeTimeSeries(scope: FieldScope, unit: TimeUnit): Promise<Sum
 }
 
 async function computeTagSeries(scope: FieldScope): Promise<SummarizedSeries[]> {
-  const { executor, aggregation, grouping } = scope;
+  const { executor, aggregation } = scope;
+  const grouping = { ...scope.grouping, unit: 'year' } as const;
   const tagAggregates = await readBothSources(scope, filter => aggregateByTag(executor, filter));
   // A value can be under several tags, so the overall value cannot be derived from them.
   const aggregates = await readBothSources(scope, filter =>

@@ -10,13 +10,7 @@ import {
 import { computeAverage, mergeAggregates } from '../../../domain/statistics/aggregate';
 import { filterByCurrency, listCurrencies } from '../../../domain/statistics/currencyGroups';
 import { type CategoryField, listCategoryFields } from '../../../domain/statistics/definition';
-import {
-  getCurrency,
-  getMeasure,
-  isNumericField,
-  type Measure,
-  type NumericField,
-} from '../../../domain/statistics/measure';
+import { getMeasure, isNumericField, type NumericField } from '../../../domain/statistics/measure';
 import type { Trend, TrendSelection, TrendValues } from '../../../domain/statistics/report';
 import { buildTimeline } from '../../../domain/statistics/series';
 import type { StatisticsScope } from './statisticsScope';
@@ -39,11 +33,7 @@ export async function computeTrend(
   const allDays = await aggregateByTime(executor, filter, { ...grouping, unit: 'day' });
   const currencies = listCurrencies(allDays, defaultCurrency);
   const currency = currencies.find(code => code === selection.currency) ?? currencies[0] ?? null;
-  const days = filterByCurrency(allDays, currency);
-  const values =
-    days.length === 0
-      ? null
-      : await computeValues(executor, filter, getMeasure(field, currency), days);
+  const values = await computeValues(executor, filter, field, filterByCurrency(allDays, currency));
   return { category, field, source, item, currencies, values };
 }
 
@@ -59,23 +49,31 @@ async function findTrendField(
   return candidates.find(({ field }) => field.id === fieldId);
 }
 
+/** `aggregates` has one element per day, oldest first, all in one currency. */
 async function computeValues(
   executor: Executor,
   filter: ValueFilter,
-  measure: Measure,
-  days: FieldAggregate[],
+  field: NumericField,
+  aggregates: FieldAggregate[],
 ): Promise<TrendValues | null> {
-  const earliest = await findBoundaryValue(executor, filter, getCurrency(measure), 'earliest');
-  const latest = await findBoundaryValue(executor, filter, getCurrency(measure), 'latest');
-  // A write between the statements can have removed the values. It also causes a refetch.
+  const firstDay = aggregates[0];
+  const lastDay = aggregates.at(-1);
+  if (!firstDay || !lastDay) {
+    return null;
+  }
+  const earliest = await findBoundaryValue(executor, filter, firstDay, 'earliest');
+  const latest = await findBoundaryValue(executor, filter, lastDay, 'latest');
+  // A write between the statements can have removed the values.
   if (earliest === null || latest === null) {
     return null;
   }
-  const { count, min, max } = mergeAggregates(days);
-  const averages = days.map(day => ({
-    day: day.bucketStart,
-    scaled: computeAverage(day, measure),
+
+  const measure = getMeasure(field, lastDay.currency);
+  const averages = aggregates.map(aggregate => ({
+    day: aggregate.bucketStart,
+    scaled: computeAverage(aggregate, measure),
   }));
+  const { count, min, max } = mergeAggregates(aggregates);
   return {
     series: buildTimeline(measure, averages),
     latest,
