@@ -30,3 +30,16 @@ defineScenes('move', { dataset: 'sample' }, async ({ page, t, capture }) => {
   ).toBeVisible();
   await capture('move-done');
 });
+
+defineScenes('move without a target', { dataset: 'empty' }, async ({ page, t, capture }) => {
+  await getRow(page, t('templates.names.food')).click();
+  await closeSheetWith(getRow(page, t('common.save')));
+  await getRow(page, t('home.noItems.action')).click();
+  await page.getByRole('textbox', { name: t('templates.fields.name') }).fill('Green tea');
+  await closeSheetWith(getRow(page, t('common.save')));
+
+  await getRow(page, 'Green tea').click({ delay: 700 });
+  await getRow(page, t('selection.move')).click();
+  await expect(page.getByText(t('move.noTargetTitle'))).toBeVisible();
+  await capture('move-no-target');
+});

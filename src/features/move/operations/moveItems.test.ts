@@ -13,6 +13,7 @@ import {
   writePhoto,
 } from '../../../../test/builders';
 import { createTestContext } from '../../../../test/createTestContext';
+import { buildCondition } from '../../../../test/tabBuilders';
 import { getCategory } from '../../../db/categoryRepository';
 import { getItem, listItemDetails, listItemRecords } from '../../../db/items/readItems';
 import { countItems } from '../../../db/lists/itemListRepository';
@@ -20,7 +21,6 @@ import { sql } from '../../../db/sql';
 import { areValuesEqual } from '../../../domain/fieldValue';
 import { DROP_FIELD } from '../../../domain/move/fieldOverrides';
 import { moveItems } from './moveItems';
-import { buildCondition } from '../../../../test/tabBuilders';
 
 async function arrangeMove(sourceFields, targetFields) {
   const context = await createTestContext();

@@ -25,7 +25,7 @@ export function TabRow({ tab, handle }: { tab: SavedTab; handle: ReactNode }) {
   const categoryNames = new Set(
     tab.conditions.map(({ categoryId }) => describeCategory(t, categoryId, categories)),
   );
-  const scope = isBroken ? t('tabs.broken.summary') : [...categoryNames].join(', ');
+  const scope = isBroken ? t('tabs.broken.summary') : [...categoryNames].join(' · ');
   const summary = count === undefined ? scope : `${t('common.itemCount', { count })} · ${scope}`;
 
   return (

@@ -2,8 +2,8 @@ export const tabs = {
   newTab: 'New tab',
   editTab: 'Edit tab',
   deleteTab: 'Delete tab',
-  saved: 'Saved “{{name}}”',
-  deleted: 'Deleted the tab “{{name}}”',
+  saved: '“{{name}}” saved',
+  deleted: '“{{name}}” deleted',
   allCategories: 'All categories',
   sentence: '{{subject}} {{predicate}}',
   builder: {
@@ -49,7 +49,7 @@ export const tabs = {
     to: 'To',
     rangeHint: 'Both ends are included.',
     days: 'Number of days',
-    daysHint: 'Counted from today, and includes today.',
+    daysHint: 'Today is included.',
     dayCount_one: '{{count, number}} day',
     dayCount_other: '{{count, number}} days',
     currencyHint: 'Only amounts in this currency match.',
@@ -104,7 +104,7 @@ export const tabs = {
   },
   manage: {
     title: 'Manage tabs',
-    hint: 'Drag to set the order on Home. All always comes first, and Trash last. Deleting a tab keeps its items.',
+    hint: 'Drag to set the order on Home. “All” always comes first, and “Trash” last. Deleting a tab keeps its items.',
     deleteNamed: 'Delete {{name}}',
     emptyTitle: 'No saved tabs yet',
     emptyMessage: 'Keep lists like “Expiring soon” or “To read” one tap away on Home.',

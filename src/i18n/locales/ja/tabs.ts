@@ -5,8 +5,8 @@ export const tabs: Translation<typeof english> = {
   newTab: '新規タブ',
   editTab: 'タブを編集',
   deleteTab: 'タブを削除',
-  saved: 'タブ「{{name}}」を保存しました',
-  deleted: 'タブ「{{name}}」を削除しました',
+  saved: '「{{name}}」を保存しました',
+  deleted: '「{{name}}」を削除しました',
   allCategories: 'すべてのカテゴリ',
   sentence: '{{subject}}：{{predicate}}',
   builder: {
@@ -18,7 +18,7 @@ export const tabs: Translation<typeof english> = {
     categoryConditions: '条件 · {{name}}',
     addCondition: '条件を追加',
     removeCondition: '条件を削除：{{condition}}',
-    conditionsHint: '条件に合うアイテムが、自動でタブに集まります。',
+    conditionsHint: '条件に合うアイテムが自動で集まります。',
     categoriesHint: '各アイテムには、そのカテゴリに該当する条件だけが適用されます。',
     noConditions: '条件を1つ以上追加してください',
     conditionLimitTitle: '条件が多すぎます',
@@ -71,7 +71,7 @@ export const tabs: Translation<typeof english> = {
     isUnchecked: 'チェックなし',
   },
   predicates: {
-    equals: '{{value}}である',
+    equals: '{{value}}と一致する',
     hasState: '{{value}}になっている',
     contains: '{{value}}を含む',
     greaterThan: '{{value}}より大きい',
@@ -107,7 +107,7 @@ export const tabs: Translation<typeof english> = {
     hint: 'ドラッグしてホームでの順序を変更できます。「すべて」は常に先頭、「ゴミ箱」は最後です。タブを削除してもアイテムは残ります。',
     deleteNamed: '{{name}}を削除',
     emptyTitle: 'タブはまだありません',
-    emptyMessage: '「期限間近」や「読みたい本」などのリストを、ホームからすぐに開けます。',
+    emptyMessage: '「期限間近」などのリストを、ホームからすぐに開けます。',
     create: 'タブを作成',
   },
 };

@@ -13,7 +13,7 @@ export const move: Translation<typeof english> = {
   createCategory: '카테고리 만들기',
   noTargetTitle: '다른 카테고리가 아직 없어요',
   noTargetMessage: '항목을 옮길 카테고리를 먼저 만들어 주세요.',
-  source_other: '{{name}}에서 · 항목 {{count, number}}개',
+  source_other: '{{name}} 카테고리에서 · 항목 {{count, number}}개',
   trashed_other: '휴지통에 있는 {{count, number}}개는 옮긴 뒤에도 휴지통에 남아요.',
   valueCount_other: '값 {{count, number}}개',
   changeCount_other: '변경 내역 {{count, number}}건',
@@ -23,7 +23,7 @@ export const move: Translation<typeof english> = {
   statisticsDate: '통계 기준일',
   badges: { newField: '새 필드', drop: '삭제' },
   destination: {
-    section: '{{name}}의 필드',
+    section: '{{name}} 카테고리의 필드',
     newField: '새 필드로 추가',
     drop: '옮기지 않고 삭제',
     dropHint: '{{content}} 영구 삭제',

@@ -19,7 +19,7 @@ export const tabs: Translation<typeof english> = {
     addCondition: '조건 추가',
     removeCondition: '조건 삭제: {{condition}}',
     conditionsHint: '조건에 맞는 항목이 탭에 자동으로 모여요.',
-    categoriesHint: '각 항목에는 그 카테고리에 해당하는 조건만 적용돼요.',
+    categoriesHint: '항목마다 해당 카테고리의 조건만 적용돼요.',
     noConditions: '조건을 하나 이상 추가해 주세요',
     conditionLimitTitle: '조건이 너무 많아요',
     conditionLimit: '조건은 탭마다 {{max, number}}개까지 추가할 수 있어요.',

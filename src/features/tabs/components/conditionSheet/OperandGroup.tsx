@@ -58,7 +58,7 @@ export function OperandGroup({ form }: OperandProps): ReactElement | null {
       );
     case 'between':
       return (
-        <Group footer={`${t('tabs.condition.rangeHint')} ${currencyHint}`}>
+        <Group footer={[t('tabs.condition.rangeHint'), currencyHint].filter(Boolean).join('\n')}>
           <ValueOperand form={form} name="operand" label={t('tabs.condition.from')} />
           <ValueOperand form={form} name="endOperand" label={t('tabs.condition.to')} />
         </Group>
