@@ -1,8 +1,16 @@
 import type { ValueChange } from '../domain/item';
 import type { Executor, Transaction } from './database';
 import { insertRows } from './insertRows';
-import { buildRowIdListSql, loadItemRowIds } from './rowIds';
+import { buildRowIdListSql, buildRowIdSql, loadItemRowIds } from './rowIds';
 import { type Sql, sql } from './sql';
+
+export interface ChangeFilter {
+  itemId: string;
+  /** Null for every field. */
+  fieldId: string | null;
+}
+
+export type ChangeCursor = Pick<ValueChange, 'id' | 'changedAt'>;
 
 type ChangeRow = Omit<ValueChange, 'oldValue' | 'newValue'> & {
   oldValue: string;
@@ -34,6 +42,38 @@ export function listItemChanges(
     sql`WHERE item_id IN ${buildRowIdListSql('item', itemIds)}
       ORDER BY item_id, changed_at, change_log.id`,
   );
+}
+
+/** Returns the matching changes that follow `cursor`, newest first. */
+export function listChangesAfter(
+  executor: Executor,
+  { itemId, fieldId }: ChangeFilter,
+  cursor: ChangeCursor | null,
+  limit: number,
+): Promise<ValueChange[]> {
+  const matchesField = fieldId === null ? sql`TRUE` : sql`field.uuid = ${fieldId}`;
+  const isAfterCursor = cursor
+    ? sql`(changed_at, change_log.id)
+        < (${cursor.changedAt}, ${buildRowIdSql('change_log', cursor.id)})`
+    : sql`TRUE`;
+  return selectChanges(
+    executor,
+    sql`WHERE item_id = ${buildRowIdSql('item', itemId)} AND ${matchesField} AND ${isAfterCursor}
+      ORDER BY changed_at DESC, change_log.id DESC LIMIT ${limit}`,
+  );
+}
+
+/** The result is keyed by field id. A field without changes has no key. */
+export async function countChangesByField(
+  executor: Executor,
+  itemId: string,
+): Promise<Record<string, number>> {
+  const rows = await executor.execute<{ fieldId: string; count: number }>(
+    sql`SELECT field.uuid AS fieldId, COUNT(*) AS count
+      FROM change_log CROSS JOIN field ON field.id = field_id
+      WHERE item_id = ${buildRowIdSql('item', itemId)} GROUP BY field_id`,
+  );
+  return Object.fromEntries(rows.map(row => [row.fieldId, row.count]));
 }
 
 export async function insertChanges(

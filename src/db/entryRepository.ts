@@ -1,8 +1,9 @@
 import type { LatestEntryValue } from '../domain/currentValues';
+import { AppError } from '../domain/errors';
 import type { RepeatEntry } from '../domain/item';
-import type { Executor, Transaction } from './database';
+import { type Executor, selectCount, type Transaction } from './database';
 import { insertRows, upsertRows } from './insertRows';
-import { buildRowIdListSql, loadItemRowIds, selectRowIds } from './rowIds';
+import { buildRowIdListSql, buildRowIdSql, loadItemRowIds, selectRowIds } from './rowIds';
 import { buildListSql, type Sql, sql } from './sql';
 import {
   decodeValue,
@@ -12,6 +13,13 @@ import {
   VALUE_COLUMNS,
   VALUE_TUPLE,
 } from './valueColumns';
+
+export type EntryCursor = Pick<RepeatEntry, 'id' | 'day' | 'createdAt'>;
+
+/** The row value by which entries are ordered: day, creation time and row id. */
+export function buildEntryOrderSql({ id, day, createdAt }: EntryCursor): Sql {
+  return sql`(${day}, ${createdAt}, ${buildRowIdSql('repeat_entry', id)})`;
+}
 
 /** `clauses` starts with WHERE, and can refer to `entry` and `item`. */
 async function selectEntries(executor: Executor, clauses: Sql): Promise<RepeatEntry[]> {
@@ -35,6 +43,38 @@ export function listItemEntries(
     executor,
     sql`WHERE entry.item_id IN ${buildRowIdListSql('item', itemIds)}
       ORDER BY entry.item_id, entry.day, entry.created_at, entry.id`,
+  );
+}
+
+/** Returns the item's entries that follow `cursor`, newest first. */
+export function listEntriesAfter(
+  executor: Executor,
+  itemId: string,
+  cursor: EntryCursor | null,
+  limit: number,
+): Promise<RepeatEntry[]> {
+  const isAfterCursor = cursor
+    ? sql`(entry.day, entry.created_at, entry.id) < ${buildEntryOrderSql(cursor)}`
+    : sql`TRUE`;
+  return selectEntries(
+    executor,
+    sql`WHERE entry.item_id = ${buildRowIdSql('item', itemId)} AND ${isAfterCursor}
+      ORDER BY entry.day DESC, entry.created_at DESC, entry.id DESC LIMIT ${limit}`,
+  );
+}
+
+export async function getEntry(executor: Executor, entryId: string): Promise<RepeatEntry> {
+  const [entry] = await selectEntries(executor, sql`WHERE entry.uuid = ${entryId}`);
+  if (!entry) {
+    throw new AppError('entryNotFound');
+  }
+  return entry;
+}
+
+export function countItemEntries(executor: Executor, itemId: string): Promise<number> {
+  return selectCount(
+    executor,
+    sql`SELECT COUNT(*) AS count FROM repeat_entry WHERE item_id = ${buildRowIdSql('item', itemId)}`,
   );
 }
 
@@ -107,4 +147,9 @@ export async function writeEntries(
       ]),
     ),
   });
+}
+
+/** Follow it with `writeItems`, which updates current values. */
+export async function deleteEntryRow(transaction: Transaction, entryId: string): Promise<void> {
+  await transaction.execute(sql`DELETE FROM repeat_entry WHERE uuid = ${entryId}`);
 }

@@ -4,7 +4,7 @@ import { buildListSql, createRawSql, type Sql, sql } from './sql';
 
 // Records are identified by UUID everywhere above this directory, and by integer row id in tables.
 
-type TableWithUuid = 'category' | 'field' | 'item' | 'repeat_entry';
+type TableWithUuid = 'category' | 'field' | 'item' | 'repeat_entry' | 'change_log';
 
 export type GetRowId = (uuid: string) => number;
 

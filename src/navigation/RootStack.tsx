@@ -17,6 +17,8 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 const PUSHED_ROUTE_NAMES: (keyof PushedParamList)[] = [
   'ItemDetail',
+  'ItemEntries',
+  'ItemChanges',
   'CategoryItems',
   'Upcoming',
   'Gallery',

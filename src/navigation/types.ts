@@ -26,6 +26,8 @@ type MainParamList = { Main: NavigatorScreenParams<MainTabParamList> | undefined
 
 export type PushedParamList = {
   ItemDetail: { itemId: string };
+  ItemEntries: { itemId: string; fieldId?: string };
+  ItemChanges: { itemId: string; fieldId: string | null };
   CategoryItems: { categoryId: string };
   Upcoming: undefined;
   Gallery: undefined;

@@ -63,11 +63,7 @@ export function Row({
           {!isStacked && valueText && <Value>{valueText}</Value>}
           {trailing}
           {hasCheckmark && <Icon name="check" size={22} tone="accent" />}
-          {hasChevron && (
-            <Chevron>
-              <Icon name="chevron-right" size={20} tone="muted" />
-            </Chevron>
-          )}
+          {hasChevron && <RowChevron />}
         </>
       }
       {...cellProps}
@@ -83,6 +79,14 @@ export function Row({
       {isStacked && valueText}
       {error ? <InlineError message={error} /> : null}
     </Cell>
+  );
+}
+
+export function RowChevron() {
+  return (
+    <Chevron>
+      <Icon name="chevron-right" size={20} tone="muted" />
+    </Chevron>
   );
 }
 

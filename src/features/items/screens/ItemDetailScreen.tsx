@@ -2,6 +2,7 @@ import { PhotoCarousel } from '../../../components/photos/PhotoCarousel';
 import { Header } from '../../../components/screens/Header';
 import { ScrollScreen } from '../../../components/screens/Screen';
 import type { ScreenProps } from '../../../navigation/types';
+import { HistorySection } from '../../history/components/HistorySection';
 import { ItemHeading } from '../components/ItemHeading';
 import { ItemLoader, type LoadedItem } from '../components/ItemLoader';
 import { ItemValues } from '../components/ItemValues';
@@ -30,6 +31,7 @@ function ItemDetailContent({ item, category }: LoadedItem) {
       <PhotoCarousel photos={photos} />
       <ItemHeading item={item} category={category} hasIconTile={photos.length === 0} />
       <ItemValues item={item} category={category} />
+      <HistorySection item={item} category={category} />
     </ScrollScreen>
   );
 }

@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+
+import { LabeledRow } from '../../../components/lists/LabeledRow';
+import { RowChevron } from '../../../components/lists/Row';
+import { Text } from '../../../components/primitives/Text';
+import type { Category } from '../../../domain/category';
+import type { Field } from '../../../domain/field';
+import type { ValueChange } from '../../../domain/item';
+import { buildExcerpt } from '../../../domain/snippet';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { describeLoggedValue, describePhotoChange, isPhotoChange } from '../describeChange';
+
+export interface FieldChange {
+  field: Field;
+  change: ValueChange;
+}
+
+interface ChangeRowProps {
+  category: Category;
+  change: ValueChange;
+  onPress: (fieldChange: FieldChange) => void;
+}
+
+export function ChangeRow({ category, change, onPress }: ChangeRowProps) {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  // After the item is moved, the category and the changes can be one query apart.
+  const field = category.fields.find(({ id }) => id === change.fieldId);
+  if (!field) return null;
+
+  const time = formatters.formatDateTime(change.changedAt);
+  const label = `${field.label} · ${time}`;
+  if (isPhotoChange(change)) {
+    return <LabeledRow label={label} value={describePhotoChange(t, change)} />;
+  }
+
+  const oldValue = buildExcerpt(describeLoggedValue(field, change.oldValue, { t, formatters }));
+  const newValue = buildExcerpt(describeLoggedValue(field, change.newValue, { t, formatters }));
+  const description = t('history.changes.description', { oldValue, newValue });
+  return (
+    <LabeledRow
+      label={label}
+      accessibilityLabel={[field.label, description, time].join(', ')}
+      trailing={<RowChevron />}
+      onPress={() => onPress({ field, change })}
+    >
+      <Text>
+        <Text tone="secondary">{`${oldValue} → `}</Text>
+        {newValue}
+      </Text>
+    </LabeledRow>
+  );
+}

@@ -1,0 +1,73 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+
+import { GroupCell } from '../../../components/lists/Group';
+import { useScrollProps } from '../../../components/screens/useScrollProps';
+import { spacing } from '../../../theme/tokens';
+
+/** FlashList would otherwise scroll a new first row out of view. */
+const CONTENT_POSITION = { disabled: true };
+const FOOTER_STYLE = { paddingTop: spacing.lg };
+
+/** The part of an infinite query's result that PagedList reads. */
+interface PagedQuery<Row> {
+  data?: { pages: Row[][] };
+  hasNextPage: boolean;
+  isFetching: boolean;
+  fetchNextPage: () => unknown;
+}
+
+interface PagedListProps<Row> {
+  query: PagedQuery<Row>;
+  /** Above the group. */
+  header: ReactNode;
+  /** Inside the group, above the rows. */
+  firstCell?: ReactNode;
+  /** Below the group, once the last page is loaded. */
+  footer?: ReactElement;
+  renderRow: (row: Row) => ReactNode;
+}
+
+/** A virtualized group that fills the screen and loads pages as it is scrolled. */
+export function PagedList<Row extends { id: string }>({
+  query,
+  header,
+  firstCell,
+  footer,
+  renderRow,
+}: PagedListProps<Row>) {
+  const scrollProps = useScrollProps({ paddingTop: 0 });
+  const rows = useMemo(() => query.data?.pages.flat() ?? [], [query.data]);
+
+  function loadNextPage() {
+    if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
+  }
+
+  return (
+    <FlashList
+      {...scrollProps}
+      data={rows}
+      keyExtractor={row => row.id}
+      maintainVisibleContentPosition={CONTENT_POSITION}
+      onEndReached={loadNextPage}
+      onEndReachedThreshold={2}
+      ListHeaderComponent={
+        <>
+          {header}
+          {firstCell && (
+            <GroupCell isFirst isLast={false}>
+              {firstCell}
+            </GroupCell>
+          )}
+        </>
+      }
+      ListFooterComponent={query.hasNextPage ? null : footer}
+      ListFooterComponentStyle={FOOTER_STYLE}
+      renderItem={({ item: row, index }) => (
+        <GroupCell isFirst={index === 0 && !firstCell} isLast={index === rows.length - 1}>
+          {renderRow(row)}
+        </GroupCell>
+      )}
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import type { TFunction } from 'i18next';
+
+import { diffPhotos } from '../../domain/changeLog';
+import type { Field } from '../../domain/field';
+import type { FieldValue } from '../../domain/fieldValue';
+import type { ValueChange } from '../../domain/item';
+import type { Localization } from '../../i18n/createLocalization';
+import { describeAlertOffsets } from '../../i18n/describeAlertOffsets';
+
+/** Includes an alert date's reminders, since they can be all that a change altered. */
+export function describeLoggedValue(
+  field: Field,
+  value: FieldValue | null,
+  { t, formatters }: Pick<Localization, 't' | 'formatters'>,
+): string {
+  const text = formatters.formatValue(field, value) || t('common.notSet');
+  if (value?.type !== 'alertDate') return text;
+  const reminders = describeAlertOffsets(t, value.offsetsDays).join(' · ');
+  return `${text} (${reminders || t('fields.alert.noReminder')})`;
+}
+
+/** Reads the values' types, because the field's type can have changed since. */
+export function isPhotoChange({ oldValue, newValue }: ValueChange): boolean {
+  return oldValue?.type === 'photo' || newValue?.type === 'photo';
+}
+
+function getCoverPhotoId(value: FieldValue | null): string | undefined {
+  return value?.type === 'photo' ? value.photos[0]?.id : undefined;
+}
+
+export function describePhotoChange(t: TFunction, change: ValueChange): string {
+  const { addedIds, removedIds } = diffPhotos(change);
+  const countTexts = [
+    addedIds.length > 0 && t('history.photos.added', { count: addedIds.length }),
+    removedIds.length > 0 && t('history.photos.removed', { count: removedIds.length }),
+  ].filter(Boolean);
+  if (countTexts.length > 0) return countTexts.join(' · ');
+
+  const hasSameCover = getCoverPhotoId(change.oldValue) === getCoverPhotoId(change.newValue);
+  return t(hasSameCover ? 'history.photos.reordered' : 'history.photos.coverChanged');
+}
