@@ -110,6 +110,34 @@ defineScenes('statistic builder', { dataset: 'sample' }, async ({ page, t, captu
   await pressButton(page, t('common.save'));
   await expect(page.getByText(t('validation.required'))).toBeVisible();
   await capture('statistics-builder-error');
+
+  const name = 'Daily spending';
+  await page.getByRole('textbox', { name: t('statistics.builder.name') }).fill(name);
+  await pressButton(page, t('common.save'));
+  await expect(page.getByRole('img', { name })).toBeInViewport({ ratio: 1 });
+  await capture('statistics-saved');
+  await pressButton(page, t('statistics.custom.options', { name }));
+  await expect(page.getByText(t('statistics.custom.delete'))).toBeVisible();
+  await capture('statistics-menu');
+});
+
+defineScenes('statistic without its field', { dataset: 'sample' }, async ({ page, t, capture }) => {
+  await page.getByRole('tab', { name: t('navigation.tabs.Categories') }).click();
+  await page
+    .getByRole('button', { name: new RegExp(`^${t('templates.names.measurements')},`) })
+    .click({ delay: 700 });
+  await page.getByText(t('categories.editCategory')).click();
+  await pressButton(page, `${t('templates.fields.weight')}, `);
+  await pressButton(page, t('categories.field.deleteField'));
+  await pressDialogButton(page, t('common.delete'));
+  await closeSheet(getButton(page, t('common.save')));
+
+  await openStatistics(page, t);
+  await getButton(page, t('statistics.custom.edit')).scrollIntoViewIfNeeded();
+  await capture('statistics-field-deleted');
+  await pressButton(page, t('statistics.custom.edit'));
+  await expect(page.getByText(t('statistics.builder.previewUnavailable'))).toBeVisible();
+  await capture('statistics-builder-field-deleted');
 });
 
 defineScenes('statistics without items', { dataset: 'empty' }, async ({ page, t, capture }) => {

@@ -53,6 +53,15 @@ describe('Chart', () => {
     expect(screen.getByText('67.9 kg', HIDDEN)).toBeOnTheScreen();
   });
 
+  it('selects a thin bar rather than the empty days around it', async () => {
+    const sparseSeries = buildSeries('day', [7, ...Array(364).fill(0)]);
+    await renderComponent(<Chart type="bar" series={sparseSeries} label="Weight" />);
+
+    tapChart(9);
+
+    expect(screen.getByText('7 kg', HIDDEN)).toBeOnTheScreen();
+  });
+
   it('says that a gap has no data', async () => {
     await renderChart();
 

@@ -5,6 +5,9 @@ import type { SeriesPoint } from '../../domain/statistics/series';
 export const COLUMN_WIDTH = 3;
 const MAX_MARKS_PER_COLUMN = 3;
 
+/** Added to the distance of a gap or a 0, so that a touch beside a thin bar selects the bar. */
+const EMPTY_MARK_PENALTY = 10;
+
 /** A point of the series at its coordinates. */
 export interface Mark {
   point: SeriesPoint;
@@ -60,6 +63,8 @@ export function downsampleBars(marks: Mark[], baselineY: number): Mark[] {
 }
 
 export function findNearestMark(marks: Mark[], x: number): Mark | undefined {
-  const distances = marks.map(mark => Math.abs(mark.x - x));
+  const distances = marks.map(
+    mark => Math.abs(mark.x - x) + (mark.point.value ? 0 : EMPTY_MARK_PENALTY),
+  );
   return marks[distances.indexOf(Math.min(...distances))];
 }

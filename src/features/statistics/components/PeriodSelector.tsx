@@ -2,14 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 
-import { formatPeriod } from '../../../components/charts/seriesLabels';
-import { Icon } from '../../../components/primitives/Icon';
 import { IconButton } from '../../../components/primitives/IconButton';
 import { SegmentedControl } from '../../../components/primitives/SegmentedControl';
-import { Text } from '../../../components/primitives/Text';
-import { Touchable } from '../../../components/primitives/Touchable';
 import type { CalendarDay } from '../../../domain/calendarDay';
-import { clampDay, containsDay } from '../../../domain/statistics/dayRange';
+import { clampDay } from '../../../domain/statistics/dayRange';
 import {
   getAdjacentPeriod,
   getCalendarPeriod,
@@ -17,10 +13,10 @@ import {
   PERIOD_UNITS,
   type PeriodUnit,
 } from '../../../domain/statistics/period';
-import { useFormatters } from '../../../i18n/useFormatters';
 import { useToday } from '../../../store/useToday';
-import { sizes, spacing } from '../../../theme/tokens';
+import { spacing } from '../../../theme/tokens';
 import { useFirstWeekday } from '../hooks/useFirstWeekday';
+import { PeriodTitle } from './PeriodTitle';
 import { RangeSheet } from './RangeSheet';
 
 interface PeriodSelectorProps {
@@ -83,32 +79,6 @@ function StepButton({ period, direction, onChange }: PeriodSelectorProps & { dir
   );
 }
 
-/** A press changes a custom range, and returns from any other period to the current one. */
-function PeriodTitle({ period, onPress }: { period: Period; onPress: () => void }) {
-  const { t } = useTranslation();
-  const text = formatPeriod(period, useFormatters());
-  const isCurrent = containsDay(period, useToday());
-  const isCustom = period.unit === 'custom';
-  const title = (
-    <Title variant="header" align="center" aria-live="polite">
-      {text}
-    </Title>
-  );
-
-  if (isCurrent && !isCustom) return title;
-  return (
-    <TitleButton
-      label={t(isCustom ? 'statistics.period.change' : 'statistics.period.goToToday', {
-        period: text,
-      })}
-      onPress={onPress}
-    >
-      {title}
-      <Icon name={isCustom ? 'chevron-down' : 'calendar-today-outline'} size={18} tone="accent" />
-    </TitleButton>
-  );
-}
-
 const Container = styled.View`
   margin: -${spacing.xs}px ${spacing.lg}px ${spacing.xs}px;
 `;
@@ -119,16 +89,4 @@ const Stepper = styled.View`
   align-items: center;
   justify-content: space-between;
   margin: 0 -${spacing.sm}px;
-`;
-
-const TitleButton = styled(Touchable)`
-  min-height: ${sizes.touchTarget}px;
-  flex-shrink: 1;
-  flex-direction: row;
-  align-items: center;
-  gap: 6px;
-`;
-
-const Title = styled(Text)`
-  flex-shrink: 1;
 `;
