@@ -42,8 +42,8 @@ function listUneditedFields(storedFields: readonly Field[], edit: CategoryEdit):
   return storedFields.filter(field => !editedIds.includes(field.id));
 }
 
-/** Returns the ids of the photos that it deleted. */
-async function updateCategory(
+/** Applies a valid `edit`, and returns the ids of the photos that it deleted. */
+export async function updateCategory(
   transaction: Transaction,
   storedCategory: Category,
   edit: CategoryEdit,
