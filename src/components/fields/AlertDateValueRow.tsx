@@ -29,21 +29,24 @@ export function AlertDateValueRow({ label, value: { day, offsetsDays } }: AlertD
       label={label}
       value={formatDay(day)}
       trailing={<DueBadge day={day} />}
-      footer={isDenied && hasFutureReminder && <NotificationsOffBanner />}
-    >
-      <ReminderLine>
-        <Icon
-          name={hasFutureReminder ? 'bell-outline' : 'bell-off-outline'}
-          size={14}
-          tone="secondary"
-        />
-        <ReminderText variant="caption" tone="secondary">
-          {offsetsDays.length === 0
-            ? t('fields.alert.noReminder')
-            : [...describeAlertOffsets(t, offsetsDays), time].join(' · ')}
-        </ReminderText>
-      </ReminderLine>
-    </LabeledRow>
+      footer={
+        <>
+          <ReminderLine>
+            <Icon
+              name={hasFutureReminder ? 'bell-outline' : 'bell-off-outline'}
+              size={14}
+              tone="secondary"
+            />
+            <ReminderText variant="caption" tone="secondary">
+              {offsetsDays.length === 0
+                ? t('fields.alert.noReminder')
+                : [...describeAlertOffsets(t, offsetsDays), time].join(' · ')}
+            </ReminderText>
+          </ReminderLine>
+          {isDenied && hasFutureReminder && <NotificationsOffBanner />}
+        </>
+      }
+    />
   );
 }
 
@@ -51,6 +54,7 @@ const ReminderLine = styled.View`
   flex-direction: row;
   align-items: center;
   gap: ${spacing.xs}px;
+  margin-top: -${spacing.sm}px;
 `;
 
 const ReminderText = styled(Text)`

@@ -14,7 +14,7 @@ import { useSaveItemMutation } from '../api';
 import { CategoryChooser } from './CategoryChooser';
 import { ItemForm } from './ItemForm';
 
-export function NewItemEditor({ initialCategoryId }: { initialCategoryId?: string }) {
+export function NewItemEditor({ defaultCategoryId }: { defaultCategoryId?: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dialog = useDialog();
@@ -23,9 +23,10 @@ export function NewItemEditor({ initialCategoryId }: { initialCategoryId?: strin
   const categories = useCategories();
   const [saveItem] = useSaveItemMutation();
   const draftFiles = useDraftPhotoFiles();
-  const [categoryId, setCategoryId] = useState(initialCategoryId);
+  const [chosenCategoryId, setChosenCategoryId] = useState<string>();
   const [transferredDrafts, setTransferredDrafts] = useState<FieldDrafts>({});
 
+  const categoryId = chosenCategoryId ?? defaultCategoryId;
   const category =
     categoryId === undefined && categories.length === 1
       ? categories[0]
@@ -46,7 +47,7 @@ export function NewItemEditor({ initialCategoryId }: { initialCategoryId?: strin
     if (!isConfirmed) return;
     draftFiles.retainPhotos(listDraftPhotos(drafts));
     setTransferredDrafts(drafts);
-    setCategoryId(target.id);
+    setChosenCategoryId(target.id);
   }
 
   function handleSaved(itemId: string) {
@@ -57,7 +58,7 @@ export function NewItemEditor({ initialCategoryId }: { initialCategoryId?: strin
     });
   }
 
-  if (!category) return <CategoryChooser onSelect={setCategoryId} />;
+  if (!category) return <CategoryChooser onSelect={setChosenCategoryId} />;
   return (
     <ItemForm
       key={category.id}

@@ -5,7 +5,7 @@ import { DuplicateItemEditor, ExistingItemEditor } from '../components/StoredIte
 
 export function ItemEditorScreen({ route: { params } }: ScreenProps<'ItemEditor'>) {
   if (params.mode === 'create') {
-    return <NewItemEditor initialCategoryId={params.categoryId} />;
+    return <NewItemEditor defaultCategoryId={params.categoryId} />;
   }
   const Editor = params.mode === 'edit' ? ExistingItemEditor : DuplicateItemEditor;
   return <ItemLoader itemId={params.itemId}>{loadedItem => <Editor {...loadedItem} />}</ItemLoader>;
