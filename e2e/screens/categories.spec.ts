@@ -1,18 +1,9 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import type { FieldType } from '../../src/domain/field';
 import { defineScenes, expect, pressDialogButton } from '../support';
-
-/** A row's name is its title, followed by its subtitle or value. */
-function getRow(page: Page, title: string, role: 'button' | 'radio' | 'switch' = 'button') {
-  return page.getByRole(role, { name: new RegExp(`^${title}(,|$)`) }).last();
-}
-
-async function closeSheetWith(button: Locator) {
-  await button.click();
-  await expect(button).toBeHidden();
-}
+import { closeSheetWith, getRow } from '../support/rows';
 
 async function chooseFieldType(page: Page, t: TFunction, type: FieldType) {
   await getRow(page, t('categories.field.type')).click();

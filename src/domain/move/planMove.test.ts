@@ -1,49 +1,7 @@
 import { buildCategory, buildField, getField } from '../../../test/builders';
+import { buildPlan, planFields } from '../../../test/movePlans';
 import { DROP_FIELD, NEW_FIELD, setFieldOverride } from './fieldOverrides';
-import {
-  listDateChanges,
-  listDateKeepingOverrides,
-  listUnfilledRequiredFields,
-} from './moveEffects';
-import { getTargetFields, planMove } from './planMove';
-
-const ONE_VALUE = {
-  ownValueCount: 1,
-  entryValueCount: 0,
-  changeCount: 0,
-  maxPhotoCount: 0,
-  choices: [],
-};
-const STATISTICS_DATE = { options: { isStatisticsDate: true } };
-
-/** Plans the move of one item from each source, which holds `content` in every field. */
-function buildPlan(
-  sources,
-  target,
-  { content = {}, overrides = {}, fieldIdsWithEntryValues = [] } = {},
-) {
-  const categoryContent = {
-    itemCount: 1,
-    trashedItemCount: 0,
-    entryCount: content.entryValueCount ?? 0,
-  };
-  const inventory = {
-    categoryContents: Object.fromEntries(sources.map(({ id }) => [id, categoryContent])),
-    fieldContents: Object.fromEntries(
-      sources.flatMap(({ fields }) => fields.map(({ id }) => [id, { ...ONE_VALUE, ...content }])),
-    ),
-    fieldIdsWithEntryValues,
-  };
-  return planMove(inventory, [...sources, target], { targetCategoryId: target.id, overrides });
-}
-
-function planFields(sourceFields, targetFields, options?) {
-  return buildPlan(
-    [buildCategory('Source', sourceFields)],
-    buildCategory('Target', targetFields),
-    options,
-  );
-}
+import { getTargetFields } from './planMove';
 
 /** Returns each mapping's target label, with "+" before that of an added field. */
 function listDestinations(plan) {
@@ -212,16 +170,6 @@ describe('the target category', () => {
 
     expect(getField(plan.targetCategory, 'Photos').options.maxPhotos).toBe(3);
   });
-
-  it('reports the required fields that stay empty', () => {
-    const targetFields = ['Author', 'Brand'].map(label =>
-      buildField(label, 'text', { isRequired: true }),
-    );
-
-    const plan = planFields([buildField('Brand', 'text')], targetFields);
-
-    expect(listUnfilledRequiredFields(plan).map(field => field.label)).toEqual(['Author']);
-  });
 });
 
 describe('repeat entries', () => {
@@ -262,43 +210,5 @@ describe('repeat entries', () => {
     });
 
     expect(listDestinations(plan)).toEqual(['+Price (2)']);
-  });
-});
-
-describe('the statistics date', () => {
-  const bought = buildField('Bought', 'date', STATISTICS_DATE);
-  const acquired = buildField('Acquired', 'date', STATISTICS_DATE);
-
-  it.each([
-    ['has none', []],
-    ['has one with the same label', [buildField('Bought', 'date', STATISTICS_DATE)]],
-  ])('is kept if the target %s', (_description, targetFields) => {
-    expect(listDateChanges(planFields([bought], targetFields))).toEqual([]);
-  });
-
-  describe.each([
-    ['has another', [acquired]],
-    ['has a plain date with its label', [buildField('Bought', 'date')]],
-  ])('if the target %s', (_description, targetFields) => {
-    it('is reported as lost', () => {
-      expect(listDateChanges(planFields([bought], targetFields))).toMatchObject([
-        { oldField: bought, newField: undefined },
-      ]);
-    });
-
-    it('is kept by the suggested overrides', () => {
-      const overrides = listDateKeepingOverrides(planFields([bought], targetFields)).reduce(
-        setFieldOverride,
-        {},
-      );
-
-      expect(listDateChanges(planFields([bought], targetFields, { overrides }))).toEqual([]);
-    });
-  });
-
-  it('is reported if a plain date takes that role', () => {
-    const plan = planFields([buildField('Acquired', 'date')], [acquired]);
-
-    expect(listDateChanges(plan)).toMatchObject([{ oldField: undefined, newField: acquired }]);
   });
 });
