@@ -21,7 +21,8 @@ export async function insertRows(
     const placeholders = batch.map(() => rowPlaceholders).join(',');
     await transaction.execute({
       text: `INSERT INTO ${table} (${columns.join(',')}) VALUES ${placeholders} ${conflictClause}`,
-      parameters: batch.flat(),
+      // concat copies whole rows; flat() tests each value and slows a bulk write.
+      parameters: new Array<SqlValue>().concat(...batch),
     });
   }
 }
