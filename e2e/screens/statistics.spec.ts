@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
-import { defineScenes, expect, pickDate } from '../support';
+import { defineScenes, expect, pickDate, pressDialogButton } from '../support';
 
 function getButton(page: Page, name: string): Locator {
   return page.getByRole('button', { name }).last();
@@ -133,6 +133,8 @@ defineScenes('statistic without its field', { dataset: 'sample' }, async ({ page
   await closeSheet(getButton(page, t('common.save')));
 
   await openStatistics(page, t);
+  await showLast12Months(page, t);
+  await capture('statistics-long-range');
   await getButton(page, t('statistics.custom.edit')).scrollIntoViewIfNeeded();
   await capture('statistics-field-deleted');
   await pressButton(page, t('statistics.custom.edit'));

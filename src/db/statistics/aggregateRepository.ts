@@ -21,27 +21,34 @@ interface TimeKey extends CurrencyKey {
   bucketStart: CalendarDay;
 }
 
+interface TagKey extends CurrencyKey {
+  tag: string | null;
+  /** An `overall` aggregate has no tag, and covers every value of its currency once. */
+  kind: 'tag' | 'overall';
+}
+
 export type FieldAggregate = TimeKey & TimeAggregate;
 
-/** Returns one aggregate per field, currency and bucket that has values, oldest first. */
+/**
+ * Returns one aggregate per field, currency and day, or per month if the buckets are months or
+ * years. Those groups follow the index, so SQLite sorts nothing. The caller merges the aggregates
+ * of a week or a year, which have the same `bucketStart`. Each currency's are oldest first.
+ */
 export function aggregateByTime(
   executor: Executor,
   filter: ValueFilter,
   grouping: TimeGrouping,
 ): Promise<FieldAggregate[]> {
-  // The inner grouping follows the index, so only its results are sorted. When it is by month,
-  // `day` is that of an arbitrary row, which is in the same bucket as all others of the month.
   const isByMonth = grouping.unit === 'month' || grouping.unit === 'year';
+  const monthColumns = sql`field_id, ${MONTH}, value_currency`;
+  const groupColumns = isByMonth ? monthColumns : sql`${monthColumns}, day`;
+  // A month's bucketStart comes from the day of an arbitrary row. Every row gives the same result.
   return selectAggregates<TimeKey>(
     executor,
     sql`SELECT ${buildBucketStartSql(grouping)} AS bucketStart, value_currency AS currency,
-        (SELECT uuid FROM field WHERE id = field_id) AS fieldId, ${MERGED_AGGREGATE_COLUMNS}
-      FROM (
-        SELECT field_id, day, value_currency, ${AGGREGATE_COLUMNS} FROM ${buildValuesSql(filter)}
-        GROUP BY field_id, ${MONTH}, value_currency ${isByMonth ? sql`` : sql`, day`}
-      )
-      GROUP BY bucketStart, field_id, value_currency
-      ORDER BY bucketStart, field_id, value_currency`,
+        (SELECT uuid FROM field WHERE id = field_id) AS fieldId, ${AGGREGATE_COLUMNS}
+      FROM ${buildValuesSql(filter)}
+      GROUP BY ${groupColumns} ORDER BY ${groupColumns}`,
   );
 }
 
@@ -49,18 +56,22 @@ export function aggregateByTime(
 export function aggregateByTag(
   executor: Executor,
   filter: ValueFilter,
-): Promise<(CurrencyKey & TagAggregate)[]> {
-  return selectAggregates<CurrencyKey & { tag: string | null }>(
+): Promise<(TagKey & TagAggregate)[]> {
+  return selectAggregates<TagKey>(
     executor,
-    sql`SELECT (SELECT name FROM tag WHERE tag.tag_key = item_tag.tag_key) AS tag,
-        value_currency AS currency, ${MERGED_AGGREGATE_COLUMNS}
-      FROM (
-        SELECT item_id, value_currency, ${AGGREGATE_COLUMNS} FROM ${buildValuesSql(filter)}
-        GROUP BY item_id, value_currency
-      ) AS item_aggregate
+    sql`WITH item_aggregate AS (
+        SELECT item_id, value_currency AS currency, ${AGGREGATE_COLUMNS}
+        FROM ${buildValuesSql(filter)} GROUP BY item_id, value_currency
+      )
+      SELECT 'overall' AS kind, NULL AS tag, currency, ${MERGED_AGGREGATE_COLUMNS}
+      FROM item_aggregate GROUP BY currency
+      UNION ALL
+      SELECT 'tag', (SELECT name FROM tag WHERE tag.tag_key = item_tag.tag_key), currency,
+        ${MERGED_AGGREGATE_COLUMNS}
+      FROM item_aggregate
       LEFT JOIN item_tag ON item_tag.item_id = item_aggregate.item_id AND NOT EXISTS (
         SELECT 1 FROM item_tag AS duplicate WHERE duplicate.item_id = item_tag.item_id
           AND duplicate.tag_key = item_tag.tag_key AND duplicate.field_id < item_tag.field_id)
-      GROUP BY item_tag.tag_key, value_currency`,
+      GROUP BY item_tag.tag_key, currency`,
   );
 }

@@ -9,27 +9,26 @@ const LOW_BIT_COUNT = 25;
 
 /** Aggregates `value_number`. For a field that has no numbers, only `count` is meaningful. */
 export const AGGREGATE_COLUMNS = createRawSql(`COUNT(*) AS count,
-  SUM(value_number >> ${LOW_BIT_COUNT}) AS highSum,
-  SUM(value_number & ${2 ** LOW_BIT_COUNT - 1}) AS lowSum,
-  MIN(value_number) AS min, MAX(value_number) AS max`);
+  ifnull(SUM(value_number >> ${LOW_BIT_COUNT}), 0) AS highSum,
+  ifnull(SUM(value_number & ${2 ** LOW_BIT_COUNT - 1}), 0) AS lowSum,
+  ifnull(MIN(value_number), 0) AS min, ifnull(MAX(value_number), 0) AS max`);
 
 /** Aggregates rows of `AGGREGATE_COLUMNS`. */
 export const MERGED_AGGREGATE_COLUMNS = sql`SUM(count) AS count,
-  ifnull(SUM(highSum), 0) AS highSum, ifnull(SUM(lowSum), 0) AS lowSum,
-  ifnull(MIN(min), 0) AS min, ifnull(MAX(max), 0) AS max`;
+  SUM(highSum) AS highSum, SUM(lowSum) AS lowSum, MIN(min) AS min, MAX(max) AS max`;
 
 type AggregateRow = Omit<Aggregate, 'sum'> & { highSum: number; lowSum: number };
 
-/** Runs a statement that selects `MERGED_AGGREGATE_COLUMNS` and the columns of `Key`. */
+/** Runs a statement that selects the aggregate columns and the columns of `Key`. */
 export async function selectAggregates<Key>(
   executor: Executor,
   statement: Sql,
 ): Promise<(Key & Aggregate)[]> {
   const rows = await executor.execute<Key & AggregateRow>(statement);
-  return rows.map(row => ({
-    ...row,
-    sum: (BigInt(row.highSum) << BigInt(LOW_BIT_COUNT)) + BigInt(row.lowSum),
-  }));
+  return rows.map(row => {
+    const sum = (BigInt(row.highSum) << BigInt(LOW_BIT_COUNT)) + BigInt(row.lowSum);
+    return Object.assign(row, { sum });
+  });
 }
 
 /** The `start` of the bucket of `listTimeBuckets` that contains the `day` column. */

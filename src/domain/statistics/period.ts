@@ -14,7 +14,7 @@ export const SUPPORTED_RANGE: DayRange = { start: '1900-01-01', end: '2100-12-31
 export const MAX_RANGE_YEAR_COUNT = 50;
 
 export type PeriodUnit = (typeof PERIOD_UNITS)[number];
-export type RangePreset = (typeof RANGE_PRESETS)[number];
+type RangePreset = (typeof RANGE_PRESETS)[number];
 export type RangeProblem = 'reversed' | 'unsupported' | 'tooLong';
 
 /** The days that the Statistics screen covers. */

@@ -8,7 +8,7 @@ import { COUNT_MEASURE, type Measure } from './measure';
 /** The number of tag names that fit under a chart on a narrow phone. */
 const MAX_CHART_TAG_COUNT = 6;
 
-export interface TagBucket {
+interface TagBucket {
   unit: 'tag';
   /** Null for the group of untagged items. */
   tag: string | null;

@@ -76,7 +76,7 @@ function FieldTotalRow({ fieldTotal, total }: { fieldTotal: FieldTotal; total: C
           <ProgressBar label={category.name} fraction={fraction} color={category.color} />
           {items.count > 0 && (
             <SubtotalLine
-              label={t('common.itemCount', { count: items.count })}
+              label={t('statistics.totals.itemCount', { count: items.count })}
               value={formatAmount(items.sum, currency)}
             />
           )}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionRow } from '../../../components/lists/ActionRow';
 import { Group } from '../../../components/lists/Group';
 import { Row } from '../../../components/lists/Row';
-import { useActionMenu } from '../../../components/overlays/useActionMenu';
+import { type MenuAction, useActionMenu } from '../../../components/overlays/useActionMenu';
 import { toIconName } from '../../../components/primitives/Icon';
 import { IconButton } from '../../../components/primitives/IconButton';
 import type { Period } from '../../../domain/statistics/period';
@@ -23,11 +23,13 @@ export function StatisticCard({ statistic, result, period }: StatisticCardProps)
   const showActionMenu = useActionMenu();
   const deleteStatistic = useDeleteStatistic();
 
-  const editAction = {
+  const editAction: MenuAction = {
+    icon: 'pencil-outline',
     label: t('statistics.custom.edit'),
     onPress: () => navigation.navigate('StatisticBuilder', { period, statistic }),
   };
-  const deleteAction = {
+  const deleteAction: MenuAction = {
+    icon: 'trash-can-outline',
     label: t('statistics.custom.delete'),
     isDestructive: true,
     onPress: () => deleteStatistic(statistic),
@@ -50,7 +52,7 @@ export function StatisticCard({ statistic, result, period }: StatisticCardProps)
           subtitle={t(`statistics.problems.${result.problem}`)}
           control={menuButton}
         />
-        <ActionRow icon="pencil-circle" {...editAction} />
+        <ActionRow {...editAction} />
       </Group>
     );
   }

@@ -61,18 +61,15 @@ async function computeTimeSeries(scope: FieldScope, unit: TimeUnit): Promise<Sum
 
 async function computeTagSeries(scope: FieldScope): Promise<SummarizedSeries[]> {
   const { executor, aggregation } = scope;
-  const grouping = { ...scope.grouping, unit: 'year' } as const;
-  const tagAggregates = await readBothSources(scope, filter => aggregateByTag(executor, filter));
-  // A value can be under several tags, so the overall value cannot be derived from them.
-  const aggregates = await readBothSources(scope, filter =>
-    aggregateByTime(executor, filter, grouping),
-  );
-  return listMeasures(scope, aggregates).map(measure => {
+  const aggregates = await readBothSources(scope, filter => aggregateByTag(executor, filter));
+  const byTag = aggregates.filter(({ kind }) => kind === 'tag');
+  const overall = aggregates.filter(({ kind }) => kind === 'overall');
+  return listMeasures(scope, overall).map(measure => {
     const currency = getCurrency(measure);
     return {
       measure,
-      points: buildTagPoints(filterByCurrency(tagAggregates, currency), aggregation, measure),
-      overallValue: applyAggregation(aggregation, filterByCurrency(aggregates, currency), measure),
+      points: buildTagPoints(filterByCurrency(byTag, currency), aggregation, measure),
+      overallValue: applyAggregation(aggregation, filterByCurrency(overall, currency), measure),
     };
   });
 }

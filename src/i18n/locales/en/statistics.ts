@@ -36,6 +36,8 @@ export const statistics = {
     notConverted: 'Each currency has its own total. Nothing is converted.',
     breakdown: 'Breakdown',
     byCategory: 'By category and field',
+    itemCount_one: '{{count, number}} item',
+    itemCount_other: '{{count, number}} items',
     entryCount_one: '{{count, number}} repeat entry',
     entryCount_other: '{{count, number}} repeat entries',
     rules:

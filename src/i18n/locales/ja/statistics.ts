@@ -7,7 +7,7 @@ export const statistics: Translation<typeof english> = {
   activity: 'アクティビティ',
   empty: {
     title: '統計はまだありません',
-    message: 'アイテムを追加すると、支出や推移、アクティビティがここに表示されます。',
+    message: 'アイテムを追加すると、支出や推移がここに表示されます。',
     createCategory: 'カテゴリを作成',
     addItem: 'アイテムを追加する',
   },
@@ -39,6 +39,7 @@ export const statistics: Translation<typeof english> = {
     notConverted: '通貨ごとに合計し、換算はしません。',
     breakdown: '内訳',
     byCategory: 'カテゴリ・フィールド別',
+    itemCount_other: 'アイテム{{count, number}}件',
     entryCount_other: '繰り返し記録{{count, number}}件',
     rules:
       'アイテムはカテゴリで統計用に指定した日付（ない場合は追加した日）で、繰り返し記録はそれぞれの日付で集計されます。',

@@ -39,6 +39,7 @@ export const statistics: Translation<typeof english> = {
     notConverted: '통화별로 따로 합산하며 환산하지 않아요.',
     breakdown: '상세 내역',
     byCategory: '카테고리 및 필드별',
+    itemCount_other: '항목 {{count, number}}개',
     entryCount_other: '반복 기록 {{count, number}}개',
     rules:
       '항목은 카테고리에서 통계 기준으로 정한 날짜에, 그 날짜가 없으면 추가한 날에 집계돼요. 반복 기록은 각 기록의 날짜에 집계돼요.',
