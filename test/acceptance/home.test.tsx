@@ -1,36 +1,25 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { writeTab } from '../../src/db/tabRepository';
 import { createId } from '../../src/domain/id';
-import { buildField, getField, insertItem } from '../builders';
+import { buildField, insertItem } from '../builders';
 import { renderApp } from '../renderApp';
+import { buildCondition, insertTab } from '../tabBuilders';
 import { runAndFlush } from '../timers';
 import { chooseMenuOption, openTab, pressButton } from '../userActions';
 import { createListContext, listCardTitles } from './listActions';
 
 async function createContextWithExpiryTab(conditionOverrides = {}) {
   const context = await createListContext([], [buildField('Expiry', 'alertDate')]);
-  const { category, database } = context;
+  const { category } = context;
   await insertItem(context, category, { Title: 'Yogurt', Expiry: '2027-01-11' });
   await insertItem(context, category, { Title: 'Tofu', Expiry: '2027-01-14' });
   await insertItem(context, category, { Title: 'Miso', Expiry: '2027-01-29' });
-  const condition = {
-    categoryId: category.id,
-    fieldId: getField(category, 'Expiry').id,
-    fieldType: 'alertDate',
-    operator: 'withinNextDays',
-    value: 7,
-    ...conditionOverrides,
-  };
-  const tab = {
-    id: createId(),
-    name: 'Expiring',
-    matchMode: 'all',
-    conditions: [condition],
+  await insertTab(context, 'Expiring', {
+    conditions: [
+      { ...buildCondition(category, 'Expiry', 'withinNextDays', 7), ...conditionOverrides },
+    ],
     sort: { by: 'alertDate', direction: 'asc' },
-    updatedAt: 0,
-  };
-  await database.runTransaction(transaction => writeTab(transaction, tab));
+  });
   return context;
 }
 
@@ -63,7 +52,7 @@ it('keeps the sort of All after a relaunch', async () => {
 });
 
 describe('a saved tab', () => {
-  it('stands between All and Trash with its count', async () => {
+  it('is listed between All and Trash with its count', async () => {
     await renderApp(await createContextWithExpiryTab());
 
     const tabs = screen.getAllByRole('tab', { name: /^(All|Expiring|Trash)/ });
@@ -113,7 +102,7 @@ describe('a saved tab', () => {
     expect(screen.getByText('This tab needs an update')).toBeOnTheScreen();
   });
 
-  it('gives way to All when it is deleted by a long press', async () => {
+  it('is deleted from its long-press menu, which selects All', async () => {
     await renderApp(await createContextWithExpiryTab());
     await openTab(/^Expiring/);
 

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { Category } from '../../domain/category';
 import type { Field, FieldType } from '../../domain/field';
-import type { ItemSort } from '../../domain/itemQuery';
+import type { ItemSort, SortDirection } from '../../domain/itemQuery';
 
 /** Decides how a sort's directions are worded. */
 type OrderKind = 'text' | 'number' | 'day' | 'time' | 'choice';
@@ -14,6 +14,8 @@ export interface SortOption {
   /** Has the direction that users expect first. */
   sort: ItemSort;
 }
+
+const DIRECTIONS: SortDirection[] = ['asc', 'desc'];
 
 const BUILT_IN_SORTS = [
   { by: 'updatedAt', direction: 'desc' },
@@ -84,13 +86,25 @@ function getOrderKind(sort: ItemSort, categories: readonly Category[]): OrderKin
 }
 
 /** Returns null if the direction of `sort` has no effect. */
-export function getDirectionLabel(
+function getDirectionLabel(
   t: TFunction,
   sort: ItemSort,
   categories: readonly Category[],
 ): string | null {
   const orderKind = getOrderKind(sort, categories);
   return orderKind && t(`home.sort.directions.${orderKind}.${sort.direction}`);
+}
+
+/** Returns no option if the direction of `sort` has no effect. */
+export function listDirectionOptions(
+  t: TFunction,
+  sort: ItemSort,
+  categories: readonly Category[],
+): { value: SortDirection; label: string }[] {
+  return DIRECTIONS.flatMap(direction => {
+    const label = getDirectionLabel(t, { ...sort, direction }, categories);
+    return label === null ? [] : [{ value: direction, label }];
+  });
 }
 
 export function describeSort(

@@ -7,9 +7,7 @@ import { Sheet } from '../../../components/screens/Sheet';
 import { useSheet } from '../../../components/screens/useSheet';
 import type { Category } from '../../../domain/category';
 import type { ItemSort } from '../../../domain/itemQuery';
-import { getDirectionLabel, getSortValue, listSortOptions } from '../sortOptions';
-
-const DIRECTIONS = ['asc', 'desc'] as const;
+import { getSortValue, listDirectionOptions, listSortOptions } from '../sortOptions';
 
 export interface SortProps {
   sort: ItemSort;
@@ -28,10 +26,7 @@ export function SortSheet({
   const sheet = useSheet(onClose);
   const options = listSortOptions(t, categories);
   const currentValue = getSortValue(sort);
-  const directionOptions = DIRECTIONS.flatMap(direction => {
-    const label = getDirectionLabel(t, { ...sort, direction }, categories);
-    return label === null ? [] : [{ value: direction, label }];
-  });
+  const directionOptions = listDirectionOptions(t, sort, categories);
 
   function applySort(newSort: ItemSort) {
     return sheet.submit(async () => {

@@ -1,9 +1,6 @@
 import type { Executor } from '../../../db/database';
-import { listItemCategories, listItems, toItemDetails } from '../../../db/items/readItems';
-import { countItems, getItemPage } from '../../../db/lists/itemListRepository';
-import { getCategoryById } from '../../../domain/category';
-import { indexById } from '../../../domain/collections';
-import type { ItemQuery, ItemSummary, PageCursor } from '../../../domain/itemQuery';
+import { getItemPage, getSearchableValues } from '../../../db/lists/itemListRepository';
+import type { ItemPage, ItemQuery, ItemSummary, PageCursor } from '../../../domain/itemQuery';
 import {
   findFieldMatch,
   type ListedItem,
@@ -21,12 +18,9 @@ export interface PageRequest {
   pageSize: number;
 }
 
-export interface ListPage {
+export interface ListPage extends ItemPage {
   query: ListQuery;
   items: ListedItem[];
-  nextCursor: PageCursor | null;
-  /** The number of items in the whole list. Only the first page has it. */
-  totalCount: number | null;
 }
 
 export async function getListPage(
@@ -34,18 +28,14 @@ export async function getListPage(
   query: ListQuery,
   { cursor, pageSize }: PageRequest,
 ): Promise<ListPage> {
-  const { items: summaries, nextCursor } = await getItemPage(database, query, cursor, pageSize);
+  const page = await getItemPage(database, query, cursor, pageSize);
   const items = query.searchText
-    ? await addMatches(database, summaries, query.searchText)
-    : summaries;
-  if (cursor !== null) {
-    return { query, items, nextCursor, totalCount: null };
-  }
-  const totalCount = nextCursor === null ? items.length : await countItems(database, query.filter);
-  return { query, items, nextCursor, totalCount };
+    ? await addMatches(database, page.items, query.searchText)
+    : page.items;
+  return { ...page, query, items };
 }
 
-/** Reads all values of only those items whose title does not explain the match. */
+/** Reads the values of only those items whose title does not explain the match. */
 async function addMatches(
   executor: Executor,
   summaries: readonly ItemSummary[],
@@ -54,14 +44,11 @@ async function addMatches(
   const itemIds = summaries
     .filter(({ title }) => listTermsOutsideTitle(title, searchText).length > 0)
     .map(({ id }) => id);
-  const items = await listItems(executor, itemIds);
-  const categories = await listItemCategories(executor, items);
-  const detailsById = indexById(await toItemDetails(executor, items, categories));
+  const valuesByItemId = await getSearchableValues(executor, itemIds);
 
   return summaries.map(summary => {
-    const detail = detailsById.get(summary.id);
-    const fieldMatch =
-      detail && findFieldMatch(getCategoryById(categories, detail.categoryId), detail, searchText);
+    const values = valuesByItemId.get(summary.id);
+    const fieldMatch = values && findFieldMatch(summary.title, values, searchText);
     return { ...summary, highlightText: searchText, fieldMatch };
   });
 }

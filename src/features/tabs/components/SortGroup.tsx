@@ -7,9 +7,7 @@ import type { ItemSort } from '../../../domain/itemQuery';
 import type { TabDraft } from '../../../domain/tabDraft';
 import { isSortBroken } from '../../../domain/tabReferences';
 import { useCategories } from '../../../store/useCategories';
-import { getDirectionLabel, getSortValue, listSortOptions } from '../../itemList/sortOptions';
-
-const DIRECTIONS = ['asc', 'desc'] as const;
+import { getSortValue, listDirectionOptions, listSortOptions } from '../../itemList/sortOptions';
 
 export function SortGroup({
   tab,
@@ -25,10 +23,7 @@ export function SortGroup({
   const options = listSortOptions(t, listTabCategories(tab, categories));
   // The sort outlives the last condition of its field's category.
   const selectedOption = listSortOptions(t, categories).find(({ value }) => value === sortValue);
-  const directionOptions = DIRECTIONS.flatMap(direction => {
-    const label = getDirectionLabel(t, { ...sort, direction }, categories);
-    return label === null ? [] : [{ value: direction, label }];
-  });
+  const directionOptions = listDirectionOptions(t, sort, categories);
 
   function handleSortChange(newValue: string) {
     const option = options.find(({ value }) => value === newValue);
