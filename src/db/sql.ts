@@ -28,15 +28,19 @@ export function createRawSql(text: string): Sql {
   return { text, parameters: [] };
 }
 
+export function joinSql(fragments: readonly Sql[], separator: string): Sql {
+  return {
+    text: fragments.map(fragment => fragment.text).join(separator),
+    parameters: fragments.flatMap(fragment => fragment.parameters),
+  };
+}
+
 /** Without operands, AND is true and OR is false. */
 export function combineSql(operator: 'AND' | 'OR', operands: readonly Sql[]): Sql {
   if (operands.length === 0) {
     return operator === 'AND' ? sql`TRUE` : sql`FALSE`;
   }
-  return {
-    text: `(${operands.map(operand => operand.text).join(` ${operator} `)})`,
-    parameters: operands.flatMap(operand => operand.parameters),
-  };
+  return sql`(${joinSql(operands, ` ${operator} `)})`;
 }
 
 /** The right side of `IN`. It binds one parameter, so the list can have any length. */

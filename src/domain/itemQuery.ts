@@ -59,4 +59,6 @@ export interface PageCursor {
 export interface ItemPage {
   items: ItemSummary[];
   nextCursor: PageCursor | null;
+  /** The number of items in the whole list. Only the first page has it. */
+  totalCount: number | null;
 }

@@ -1,11 +1,14 @@
-import type { Category } from './category';
 import type { FieldValue } from './fieldValue';
-import type { ItemDetail } from './item';
 import type { ItemSummary } from './itemQuery';
 import { getPhoneDigits } from './links';
 import { buildSnippet } from './snippet';
 import { normalizeSearchText, splitSearchTerms } from './text';
 import { getPhoneTerm, listSearchableTexts } from './valueKeys';
+
+export interface LabeledValue {
+  label: string;
+  value: FieldValue;
+}
 
 /** The part of a value that explains why its item is a search result. */
 export interface FieldMatch {
@@ -30,19 +33,18 @@ export function listTermsOutsideTitle(title: string, searchText: string): string
 
 /** Returns the first field that contains a term which the title lacks. */
 export function findFieldMatch(
-  category: Category,
-  { title, currentValues }: Pick<ItemDetail, 'title' | 'currentValues'>,
+  title: string,
+  values: readonly LabeledValue[],
   searchText: string,
 ): FieldMatch | undefined {
   const terms = listTermsOutsideTitle(title, searchText);
-  for (const { id, label } of category.fields) {
-    const value = currentValues[id];
-    const text = value ? listSearchableTexts(value).join(', ') : '';
+  for (const { label, value } of values) {
+    const text = listSearchableTexts(value).join(', ');
     const snippet = buildSnippet(text, terms);
     if (snippet !== null) {
       return { label, snippet, highlightText: searchText };
     }
-    if (value && matchesPhoneDigits(value, terms)) {
+    if (matchesPhoneDigits(value, terms)) {
       // The digits can span separators, so the whole number is highlighted.
       return { label, snippet: text, highlightText: text };
     }

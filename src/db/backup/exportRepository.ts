@@ -21,15 +21,14 @@ export function listMatchingCategoryIds(executor: Executor, filter: ItemFilter):
   return selectIds(
     executor,
     sql`SELECT uuid FROM category
-      WHERE id IN (SELECT category_id FROM item WHERE ${buildFilterSql(filter)})`,
+      WHERE id IN (SELECT category_id FROM ${buildFilterSql(filter)})`,
   );
 }
 
 export function listMatchingPhotoIds(executor: Executor, filter: ItemFilter): Promise<string[]> {
   return selectIds(
     executor,
-    sql`SELECT photo.uuid FROM photo JOIN item ON item.id = photo.item_id
-      WHERE ${buildFilterSql(filter)}`,
+    sql`SELECT uuid FROM photo WHERE item_id IN (SELECT id FROM ${buildFilterSql(filter)})`,
   );
 }
 

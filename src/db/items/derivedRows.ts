@@ -6,6 +6,7 @@ import { normalizeSearchText } from '../../domain/text';
 import { getMatchKey, getSortKey, listSearchableTexts } from '../../domain/valueKeys';
 import type { Transaction } from '../database';
 import { insertRows } from '../insertRows';
+import { computeSignature } from '../lists/textSignature';
 import type { GetRowId } from '../rowIds';
 import { encodeValue, listColumnValues, VALUE_COLUMNS } from '../valueColumns';
 import { deleteChildRows } from './deleteChildRows';
@@ -17,7 +18,8 @@ export async function writeDerivedRows(
   categories: readonly Category[],
   getRowId: GetRowId,
 ): Promise<void> {
-  await deleteChildRows(transaction, ['current_value', 'item_search', 'item_tag'], items);
+  // A trigger on the item table has already deleted the current_value rows.
+  await deleteChildRows(transaction, ['item_search', 'item_tag'], items);
   await insertCurrentValueRows(transaction, items, categories, getRowId);
   await insertSearchRows(transaction, items, getRowId);
   await insertTagRows(transaction, items, getRowId);
@@ -52,16 +54,15 @@ function insertSearchRows(
 ): Promise<void> {
   return insertRows(transaction, {
     table: 'item_search',
-    columns: ['item_id', 'search_text', 'phone_digits'],
+    columns: ['item_id', 'character_bits', 'pair_bits', 'search_text', 'phone_digits'],
     rows: items.map(item => {
       const values = Object.values(item.currentValues);
       const phoneValues = values.filter(value => value.type === 'phone');
       // A search term has no whitespace, so it cannot match across the line break between values.
-      return [
-        getRowId(item.id),
-        normalizeSearchText(values.flatMap(listSearchableTexts).join('\n')),
-        phoneValues.map(getMatchKey).join('\n'),
-      ];
+      const searchText = normalizeSearchText(values.flatMap(listSearchableTexts).join('\n'));
+      const phoneDigits = phoneValues.map(getMatchKey).join('\n');
+      const { characterBits, pairBits } = computeSignature(searchText);
+      return [getRowId(item.id), characterBits, pairBits, searchText, phoneDigits];
     }),
   });
 }

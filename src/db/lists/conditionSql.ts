@@ -4,72 +4,98 @@ import type { FieldValue } from '../../domain/fieldValue';
 import { getTagKey } from '../../domain/tags';
 import { normalizeSearchText, splitSearchTerms } from '../../domain/text';
 import { getMatchKey, getPhoneTerm } from '../../domain/valueKeys';
+import { buildRowIdSql } from '../rowIds';
 import { combineSql, type Sql, sql } from '../sql';
+import { computeSignature } from './textSignature';
 
-/** Returns a test of `item`, which the caller has already limited to the condition's category. */
+// An id query selects one column, item_id, with one row for each matching item, trashed or not.
+
+/** Scans the first id query, and looks each of its items up in the others. */
+export function intersectIdQueries([firstQuery, ...otherQueries]: readonly Sql[]): Sql {
+  if (!firstQuery) {
+    throw new Error('intersectIdQueries requires at least one query');
+  }
+  const tests = otherQueries.map(
+    query => sql`EXISTS (SELECT 1 FROM (${query}) WHERE item_id = candidate.item_id)`,
+  );
+  return sql`SELECT item_id FROM (${firstQuery}) AS candidate WHERE ${combineSql('AND', tests)}`;
+}
+
+/** Returns the id query of one condition. */
 export function buildConditionSql(condition: Condition, today: CalendarDay): Sql {
   switch (condition.operator) {
     case 'inCategory':
-      return sql`TRUE`;
+      return buildCategorySql(condition.categoryId);
     case 'anyTextContains':
-      return sql`EXISTS (SELECT 1 FROM item_search
-        WHERE item_id = item.id AND ${buildSearchSql(condition.value)})`;
+      return condition.categoryId === null
+        ? buildSearchSql(condition.value)
+        : intersectIdQueries([
+            buildCategorySql(condition.categoryId),
+            buildSearchSql(condition.value),
+          ]);
     default:
       return buildFieldConditionSql(condition, today);
   }
 }
 
+function buildCategorySql(categoryId: string): Sql {
+  return sql`SELECT id AS item_id FROM item
+    WHERE category_id = ${buildRowIdSql('category', categoryId)}`;
+}
+
 function buildSearchSql(query: string): Sql {
   const termTests = splitSearchTerms(query).map(term => {
+    const { characterBits, pairBits } = computeSignature(term);
+    const isInText = sql`character_bits & ${characterBits} = ${characterBits}
+      AND pair_bits & ${pairBits} = ${pairBits} AND instr(search_text, ${term})`;
     const phoneTerm = getPhoneTerm(term);
-    return phoneTerm === null
-      ? sql`instr(search_text, ${term})`
-      : sql`(instr(search_text, ${term}) OR instr(phone_digits, ${phoneTerm}))`;
+    return phoneTerm === null ? isInText : sql`(${isInText} OR instr(phone_digits, ${phoneTerm}))`;
   });
-  return combineSql('AND', termTests);
+  return sql`SELECT item_id FROM item_search WHERE ${combineSql('AND', termTests)}`;
 }
 
 function buildFieldConditionSql(condition: FieldCondition, today: CalendarDay): Sql {
-  // NULL for a deleted or retyped field, which makes every test below false.
-  const fieldRowId = sql`(SELECT id FROM field
-    WHERE uuid = ${condition.fieldId} AND type = ${condition.fieldType})`;
-  const buildExistsSql = (test: Sql) => sql`EXISTS (SELECT 1 FROM current_value
-    WHERE item_id = item.id AND field_id = ${fieldRowId} AND ${test})`;
+  // No row for a deleted or retyped field, which makes every query below empty.
+  const fromField = sql`FROM field
+    WHERE uuid = ${condition.fieldId} AND type = ${condition.fieldType}`;
+  const buildValueSql = (test: Sql) => sql`SELECT item_id FROM current_value
+    WHERE field_id = (SELECT id ${fromField}) AND ${test}`;
 
   switch (condition.operator) {
     case 'equals':
-      return buildExistsSql(
+      return buildValueSql(
         condition.value.type === 'dropdown'
           ? sql`value_text = ${condition.value.text}`
           : buildComparisonSql(sql`=`, condition.value),
       );
     case 'greaterThan':
     case 'after':
-      return buildExistsSql(buildComparisonSql(sql`>`, condition.value));
+      return buildValueSql(buildComparisonSql(sql`>`, condition.value));
     case 'lessThan':
     case 'before':
-      return buildExistsSql(buildComparisonSql(sql`<`, condition.value));
+      return buildValueSql(buildComparisonSql(sql`<`, condition.value));
     case 'between':
-      return buildExistsSql(
+      return buildValueSql(
         combineSql('AND', [
           buildComparisonSql(sql`>=`, condition.value.from),
           buildComparisonSql(sql`<=`, condition.value.to),
         ]),
       );
     case 'withinNextDays':
-      return buildExistsSql(sql`match_key BETWEEN ${today} AND ${addDays(today, condition.value)}`);
+      return buildValueSql(sql`match_key BETWEEN ${today} AND ${addDays(today, condition.value)}`);
     case 'contains': {
       const text = normalizeSearchText(condition.value);
       const term = condition.fieldType === 'phone' ? (getPhoneTerm(text) ?? text) : text;
-      return buildExistsSql(sql`instr(match_key, ${term})`);
+      return buildValueSql(sql`instr(match_key, ${term})`);
     }
     case 'hasTag':
-      return sql`EXISTS (SELECT 1 FROM item_tag WHERE item_id = item.id
-        AND tag_key = ${getTagKey(condition.value)} AND field_id = ${fieldRowId})`;
+      return sql`SELECT item_id FROM item_tag
+        WHERE tag_key = ${getTagKey(condition.value)} AND field_id = (SELECT id ${fromField})`;
     case 'isOn':
-      return buildExistsSql(sql`match_key = 1`);
+      return buildValueSql(sql`match_key = 1`);
     case 'isOff':
-      return sql`(${fieldRowId} IS NOT NULL AND NOT ${buildExistsSql(sql`match_key = 1`)})`;
+      return sql`SELECT id AS item_id FROM item WHERE category_id = (SELECT category_id ${fromField})
+        AND NOT EXISTS (${buildValueSql(sql`item_id = item.id AND match_key = 1`)})`;
   }
 }
 

@@ -35,9 +35,9 @@ export function buildCursorSql(sort: ItemSort, cursor: PageCursor | null): Sql {
   }
   const comparator = sort.direction === 'asc' ? sql`>` : sql`<`;
   if (cursor.sortKey === null) {
-    return sql`sortKey IS NULL AND item.id ${comparator} ${cursor.rowId}`;
+    return sql`sortKey IS NULL AND itemRowId ${comparator} ${cursor.rowId}`;
   }
-  const isAfterCursor = sql`(sortKey, item.id) ${comparator} (${cursor.sortKey}, ${cursor.rowId})`;
+  const isAfterCursor = sql`(sortKey, itemRowId) ${comparator} (${cursor.sortKey}, ${cursor.rowId})`;
   // The OR prevents an index seek, so it is left out for keys that are never empty.
   const canBeEmpty = sort.by === 'field' || sort.by === 'alertDate';
   return canBeEmpty ? sql`(${isAfterCursor} OR sortKey IS NULL)` : isAfterCursor;

@@ -1,4 +1,4 @@
-import { countItems, getItemPage } from '../../../db/lists/itemListRepository';
+import { getItemPage } from '../../../db/lists/itemListRepository';
 import type { ItemQuery, ItemSummary } from '../../../domain/itemQuery';
 import type { OperationContext } from '../../operationContext';
 
@@ -8,9 +8,6 @@ export async function previewMatches(
   { database }: OperationContext,
   query: ItemQuery,
 ): Promise<{ items: ItemSummary[]; totalCount: number }> {
-  const { items, nextCursor } = await getItemPage(database, query, null, PREVIEW_ITEM_COUNT);
-  return {
-    items,
-    totalCount: nextCursor ? await countItems(database, query.filter) : items.length,
-  };
+  const { items, totalCount } = await getItemPage(database, query, null, PREVIEW_ITEM_COUNT);
+  return { items, totalCount: totalCount ?? 0 };
 }
