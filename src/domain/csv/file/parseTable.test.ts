@@ -16,6 +16,7 @@ it.each([
   ['mixed line endings', 'Name;Size;Room\r\nPan;1,5;A\nPot;2,5;B\r\n'],
   ['a sep= line', 'sep=;\r\nName;Size;Room\nPan;1,5;A\nPot;2,5;B'],
   ['spaces before quotes', 'Name, Size, Room\nPan, "1,5", A\nPot, "2,5", "B" '],
+  ['a code fence', '```csv\nName;Size;Room\nPan;1,5;A\nPot;2,5;B\n```\n'],
   ['a title', 'Kitchen, 2027;;\n;;\nName;Size;Room\nPan;1,5;A\nPot;2,5;B'],
   ['metadata', 'Kitchen\nExported;2027-01-09\nName;Size;Room\nPan;1,5;A\nPot;2,5;B'],
   ['empty rows', '\nName;Size;Room\n\nPan;1,5;A\n ;;\nPot;2,5;B\n\n'],

@@ -17,6 +17,8 @@ export const BYTE_ORDER_MARK = '\ufeff';
 const MAX_RECORD_COUNT = MAX_LEADING_RECORD_COUNT + MAX_CSV_ROW_COUNT + 1;
 /** Bounds the time spent on empty rows. A sheet has at most 1,048,576. */
 const MAX_ROW_NUMBER = 1_100_000;
+/** A table that was copied from a chat or a wiki can be inside a Markdown code fence. */
+const CODE_FENCE = /^```\w*(\r?\n[^]*\n)```\s*$/;
 const BLANK_CELL = /^[\s\0]*$/;
 
 /** A row of the file that is not empty. */
@@ -32,7 +34,7 @@ function cleanCell(cell: string): string {
 
 /** Stops at the first record that is past a limit. */
 export function parseRecords(fileText: string, delimiterName: DelimiterName): CsvRecord[] {
-  const text = fileText.replace(DELIMITER_DECLARATION, '');
+  const text = fileText.replace(DELIMITER_DECLARATION, '').replace(CODE_FENCE, '$1');
   const delimiter = includePadding(text, DELIMITERS[delimiterName]);
   // Fast mode would split the whole text into lines before the first step.
   const options = { delimiter, fastMode: false };

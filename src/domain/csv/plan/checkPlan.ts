@@ -35,7 +35,7 @@ function findAnswer(
   if (chosenNotation && options.includes(chosenNotation)) {
     return chosenNotation;
   }
-  // "Yes" in one column says nothing about an X in another.
+  // A "yes" in one column says nothing about an X in another.
   const knownNotations = columns.map(getKnownNotation).filter(notation => notation !== 'crossIsNo');
   const usedOptions = options.filter(option => knownNotations.some(known => known === option));
   return usedOptions.length === 1 ? usedOptions[0] : undefined;

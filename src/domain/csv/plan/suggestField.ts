@@ -3,6 +3,7 @@ import { validateValue } from '../../validateValue';
 import { isPlaceholder } from '../cells/cell';
 import { findCurrency } from '../cells/currencySymbols';
 import { type Notation, NOTATIONS_BY_TYPE } from '../cells/notation';
+import { parseBoolean } from '../cells/parseBoolean';
 import { parseCell } from '../cells/parseCell';
 import type { CsvColumn } from '../file/columns';
 import { splitHeader } from '../headers';
@@ -19,6 +20,10 @@ const CHOICE_PATTERN = /^.{1,40}$/;
 
 const DIGITS = /^\d+$/;
 const LEADING_ZERO = /^0\d/;
+const COMPACT_DATE = /^\d{8}$/;
+/** Thousands, ten-thousands or percent, as in "Cost ($000)". */
+const SCALED_UNIT = /000|[천만千万%]/;
+const EMAIL_DOMAIN = /@[\w-]+\./;
 const URL_START = /^(https?:\/\/|www\.)/i;
 const FORMATTED_PHONE = /^(\+\d[\d ()-]{8,}|\(?\d{2,4}\)?[ -]\d{3,4}-\d{4})$/;
 
@@ -38,23 +43,46 @@ function computeValidShare(texts: readonly string[], field: Field, currency: str
     : Math.max(...notations.map(computeNotationShare));
 }
 
-/** Returns the types that are worth parsing the sample as, in order of precedence. */
-function listCandidateTypes({ cells }: CsvColumn, { label, texts }: ColumnSample): FieldType[] {
-  const isTypical = (pattern: RegExp) => computeShare(texts, text => pattern.test(text)) > 0.5;
-  const hasOnlyDigits = texts.every(text => DIGITS.test(text));
-  const isQuantity = !hasHint(label, 'identifier') && !cells.some(text => LEADING_ZERO.test(text));
-  const hasCurrency = [splitHeader(label).suffix, ...texts.map(getSymbol)].some(symbol =>
-    findCurrency(symbol),
+function isTypical(texts: readonly string[], pattern: RegExp): boolean {
+  return computeShare(texts, text => pattern.test(text)) > 0.5;
+}
+
+/** One other word, as in "done, done, pending", makes the column a status. 1 and 0 are counts. */
+function canBeCheckbox({ label, texts }: ColumnSample): boolean {
+  return (
+    texts.every(text => parseBoolean(text, 'crossIsYes') !== null) &&
+    !isTypical(texts, DIGITS) &&
+    !hasHint(label, 'note')
   );
+}
+
+/** Bare digits are a date only under a header that says so. */
+function canBeDate({ label, texts }: ColumnSample): boolean {
+  const hasDateHeader =
+    hasHint(label, 'date') || (hasHint(label, 'alertDate') && isTypical(texts, COMPACT_DATE));
+  return !isTypical(texts, DIGITS) || (hasDateHeader && !hasHint(label, 'amount'));
+}
+
+function canBeAmount({ label, texts }: ColumnSample): boolean {
+  const { suffix } = splitHeader(label);
+  return (
+    [suffix, ...texts.map(getSymbol)].some(symbol => findCurrency(symbol)) ||
+    (hasHint(label, 'amount') && !SCALED_UNIT.test(suffix))
+  );
+}
+
+/** Returns the types that are worth parsing the sample as, in order of precedence. */
+function listCandidateTypes({ cells }: CsvColumn, sample: ColumnSample): FieldType[] {
+  const { label, texts } = sample;
+  const hasLeadingZero = cells.some(text => LEADING_ZERO.test(text));
   const conditions: [FieldType, boolean][] = [
-    ['checkbox', !hasOnlyDigits],
-    ['url', isTypical(URL_START)],
-    ['email', isTypical(/@.+\./)],
-    ['alertDate', hasHint(label, 'alertDate') && !(hasOnlyDigits && hasHint(label, 'amount'))],
-    ['date', !isTypical(DIGITS) || (hasHint(label, 'date') && !hasHint(label, 'amount'))],
-    ['phone', hasHint(label, 'phone') || isTypical(FORMATTED_PHONE)],
-    ['amount', hasCurrency || (isQuantity && hasHint(label, 'amount'))],
-    ['number', isQuantity],
+    ['checkbox', canBeCheckbox(sample)],
+    ['url', isTypical(texts, URL_START)],
+    ['email', isTypical(texts, EMAIL_DOMAIN)],
+    [hasHint(label, 'alertDate') ? 'alertDate' : 'date', canBeDate(sample)],
+    ['phone', hasHint(label, 'phone') || isTypical(texts, FORMATTED_PHONE)],
+    ['amount', !hasLeadingZero && canBeAmount(sample)],
+    ['number', !hasLeadingZero && !hasHint(label, 'identifier')],
     ['tags', hasHint(label, 'tags')],
   ];
   return conditions.filter(([, isCandidate]) => isCandidate).map(([type]) => type);

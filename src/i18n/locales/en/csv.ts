@@ -12,7 +12,7 @@ export const csv = {
     exportHint: 'A category or a saved tab',
     limits: 'One import can hold up to {{rowCount, number}} rows and {{megabyteCount, number}} MB.',
     backupTitle: 'Photos and history need a backup',
-    backupMessage: 'A CSV file holds only each item’s current values.',
+    backupMessage: 'A CSV file holds only current values.',
   },
   export: {
     title: 'Export CSV',
