@@ -2,6 +2,7 @@ import { type CalendarDay, toCalendarDay } from './calendarDay';
 import { type Category, getTitleField, isStatisticsDateField } from './category';
 import type { FieldValue, FieldValues } from './fieldValue';
 import { createId } from './id';
+import type { Photo } from './photo';
 
 // Every `...At` property is in milliseconds since the epoch.
 
@@ -70,6 +71,14 @@ export function getItemTitle(category: Category, item: Item): string {
     throw new Error(`Item ${item.id} has no value for the title field of category ${category.id}`);
   }
   return value.text;
+}
+
+/** Returns the photos in field order. The first is the item's cover. */
+export function listItemPhotos(category: Category, item: Item): Photo[] {
+  return category.fields.flatMap(field => {
+    const value = item.values[field.id];
+    return value?.type === 'photo' ? value.photos : [];
+  });
 }
 
 /** Returns the day that dates the item's own values, in statistics and against its entries. */

@@ -1,6 +1,6 @@
 import { type Category, getTitleField } from '../category';
 import type { Aggregation, CustomStatistic, Grouping } from '../customStatistic';
-import type { Field } from '../field';
+import type { Field, FieldOfType } from '../field';
 import { isNumericField } from './measure';
 
 /** The part of a custom statistic that determines its values. */
@@ -23,6 +23,10 @@ export function listCategoryFields<FieldKind extends Field>(
   return categories.flatMap(category =>
     category.fields.filter(isIncluded).map(field => ({ category, field })),
   );
+}
+
+export function isInTotals(field: Field): field is FieldOfType<'amount'> {
+  return field.type === 'amount' && field.options.isInTotals;
 }
 
 /** Any field except a photo field can be counted. The other aggregations need numbers. */

@@ -5,6 +5,7 @@ import { type MenuAction, useActionMenu } from '../../../components/overlays/use
 import type { HeaderAction } from '../../../components/screens/HeaderActions';
 import type { Category } from '../../../domain/category';
 import type { Item } from '../../../domain/item';
+import { usePdfExport } from '../../pdf/hooks/usePdfExport';
 import { useTrashItems } from '../../trash/hooks/useTrashItems';
 import { useLeaveScreen } from './useLeaveScreen';
 
@@ -15,6 +16,7 @@ export function useItemHeaderActions(item: Item, category: Category): HeaderActi
   const showActionMenu = useActionMenu();
   const leaveScreen = useLeaveScreen();
   const trashItems = useTrashItems();
+  const { exportItems, exportHistory } = usePdfExport();
   const itemId = item.id;
 
   async function handleDelete() {
@@ -38,6 +40,16 @@ export function useItemHeaderActions(item: Item, category: Category): HeaderActi
       label: t('items.detail.move'),
       icon: 'folder-move-outline',
       onPress: () => navigate('MoveItems', { itemIds: [itemId] }),
+    },
+    {
+      label: t('items.detail.exportPdf'),
+      icon: 'file-document-outline',
+      onPress: () => exportItems([itemId]),
+    },
+    {
+      label: t('items.detail.exportHistoryPdf'),
+      icon: 'file-clock-outline',
+      onPress: () => exportHistory(itemId),
     },
     {
       label: t('common.delete'),

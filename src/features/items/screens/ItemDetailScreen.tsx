@@ -1,6 +1,7 @@
 import { PhotoCarousel } from '../../../components/photos/PhotoCarousel';
 import { Header } from '../../../components/screens/Header';
 import { ScrollScreen } from '../../../components/screens/Screen';
+import { listItemPhotos } from '../../../domain/item';
 import type { ScreenProps } from '../../../navigation/types';
 import { HistorySection } from '../../history/components/HistorySection';
 import { ItemHeading } from '../components/ItemHeading';
@@ -19,10 +20,7 @@ export function ItemDetailScreen({ route }: ScreenProps<'ItemDetail'>) {
 
 function ItemDetailContent({ item, category }: LoadedItem) {
   const headerActions = useItemHeaderActions(item, category);
-  const photos = category.fields.flatMap(field => {
-    const value = item.values[field.id];
-    return value?.type === 'photo' ? value.photos : [];
-  });
+  const photos = listItemPhotos(category, item);
 
   return (
     <ScrollScreen>

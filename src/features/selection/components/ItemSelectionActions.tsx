@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useTask } from '../../../components/overlays/useTask';
 import type { ToolbarAction } from '../../../components/screens/Toolbar';
+import { usePdfExport } from '../../pdf/hooks/usePdfExport';
 import { useTrashItems } from '../../trash/hooks/useTrashItems';
 import { AddTagSheet } from './AddTagSheet';
 import { SelectionBars, type SelectionProps } from './SelectionBars';
@@ -14,11 +15,13 @@ export function ItemSelectionActions({ selection, query }: SelectionProps) {
   const navigation = useNavigation();
   const runTask = useTask();
   const trashItems = useTrashItems();
+  const { exportItems } = usePdfExport();
   // A copy, because the sheet is still closing when the selection ends.
   const [itemIdsToTag, setItemIdsToTag] = useState<string[] | null>(null);
   const itemIds = [...selection.selectedIds];
 
   const actions: ToolbarAction[] = [
+    { icon: 'file-pdf-box', label: t('selection.exportPdf'), onPress: () => exportItems(itemIds) },
     {
       icon: 'folder-move-outline',
       label: t('selection.move'),

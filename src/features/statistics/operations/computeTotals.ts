@@ -1,9 +1,13 @@
 import { aggregateByTime, type FieldAggregate } from '../../../db/statistics/aggregateRepository';
-import type { Field, FieldOfType } from '../../../domain/field';
+import type { Field } from '../../../domain/field';
 import { compareDescending, mergeAggregates } from '../../../domain/statistics/aggregate';
 import { filterByCurrency, listCurrencies } from '../../../domain/statistics/currencyGroups';
 import { listTimeBuckets } from '../../../domain/statistics/dayRange';
-import { type CategoryField, listCategoryFields } from '../../../domain/statistics/definition';
+import {
+  type CategoryField,
+  isInTotals,
+  listCategoryFields,
+} from '../../../domain/statistics/definition';
 import type { CurrencyTotal, FieldTotal, Subtotal } from '../../../domain/statistics/report';
 import { buildTimeSeries } from '../../../domain/statistics/series';
 import type { StatisticsScope } from './statisticsScope';
@@ -27,10 +31,6 @@ export async function computeTotals(scope: StatisticsScope): Promise<CurrencyTot
       breakdown: buildBreakdown(categoryFields, items, entries),
     };
   });
-}
-
-function isInTotals(field: Field): field is FieldOfType<'amount'> {
-  return field.type === 'amount' && field.options.isInTotals;
 }
 
 function buildBreakdown(

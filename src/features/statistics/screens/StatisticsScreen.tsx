@@ -8,6 +8,7 @@ import { useScrollProps } from '../../../components/screens/useScrollProps';
 import { QueryContent } from '../../../components/states/QueryContent';
 import type { ScreenProps } from '../../../navigation/types';
 import { useCategories } from '../../../store/useCategories';
+import { usePdfExport } from '../../pdf/hooks/usePdfExport';
 import { ActivitySection, ActivityTiles } from '../components/Activity';
 import { CustomStatisticsSection } from '../components/CustomStatisticsSection';
 import { NoItemsState } from '../components/NoItemsState';
@@ -22,6 +23,7 @@ export function StatisticsScreen({ navigation }: ScreenProps<'Statistics'>) {
   const hasCategories = useCategories().length > 0;
   const { statisticsQuery, reportQuery, selectPeriod, selectTrend } = useStatistics();
   const { period, trendSelection } = statisticsQuery;
+  const { exportStatistics } = usePdfExport();
   const scrollProps = useScrollProps();
   const scrollToAddedProps = useScrollToAddedStatistic(
     reportQuery.data?.customStatistics.map(({ statistic }) => statistic.id),
@@ -32,6 +34,12 @@ export function StatisticsScreen({ navigation }: ScreenProps<'Statistics'>) {
   }
 
   const headerActions: HeaderAction[] = [
+    {
+      icon: 'export-variant',
+      label: t('pdf.export'),
+      isDisabled: !reportQuery.data?.hasItems,
+      onPress: () => exportStatistics(statisticsQuery),
+    },
     {
       icon: 'plus',
       label: t('statistics.custom.new'),

@@ -1,1 +1,13 @@
-export const pdf = {};
+export const pdf = {
+  export: 'Export PDF',
+  creating: 'Creating PDF…',
+  exportedOn: 'Exported {{day}}',
+  addedOn: 'Added {{day}}',
+  details: 'Details',
+  items: 'Items',
+  field: 'Field',
+  totalsRules:
+    'Sums of the amounts shown below, except fields that are left out of totals. Nothing is converted.',
+  coversOnly:
+    'There are more than {{max, number}} photos, so this PDF shows one small cover photo per item.',
+};

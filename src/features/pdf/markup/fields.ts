@@ -1,0 +1,72 @@
+import type { Category } from '../../../domain/category';
+import type { Field } from '../../../domain/field';
+import { areValuesEqual, type FieldValue } from '../../../domain/fieldValue';
+import type { ItemDetail } from '../../../domain/item';
+import type { Localization } from '../../../i18n/createLocalization';
+import { renderCaption, renderMultiline } from './blocks';
+import { type Html, html } from './html';
+
+const MAX_SHORT_LENGTH = 40;
+const MAX_MEDIUM_LENGTH = 1000;
+const MAX_MEDIUM_LINE_COUNT = 15;
+
+export interface FieldRow {
+  label: string;
+  value: FieldValue | undefined;
+  text: string;
+  note?: string;
+}
+
+/** A long row may continue on the next page. Keeping it whole would leave most of a page blank. */
+export function classifyLength({ text, note = '' }: FieldRow): 'short' | 'medium' | 'long' {
+  const allText = text + note;
+  if (allText.length > MAX_MEDIUM_LENGTH || allText.split('\n').length > MAX_MEDIUM_LINE_COUNT) {
+    return 'long';
+  }
+  return allText.length > MAX_SHORT_LENGTH ? 'medium' : 'short';
+}
+
+function describeField(field: Field, item: ItemDetail, localization: Localization): FieldRow {
+  const { t, formatters } = localization;
+  const value = item.currentValues[field.id];
+  const initialValue = item.values[field.id];
+  const isFromEntry = field.id in item.sourceEntryIds;
+  const hasChanged = initialValue !== undefined && !areValuesEqual(initialValue, value);
+  return {
+    label: isFromEntry ? t('items.detail.latestLabel', { label: field.label }) : field.label,
+    value,
+    text: formatters.formatValue(field, value),
+    note: hasChanged
+      ? t('items.detail.initially', { value: formatters.formatValue(field, initialValue) })
+      : undefined,
+  };
+}
+
+/** Returns the item's current values, without its title, photos and empty fields. */
+export function listFieldRows(
+  category: Category,
+  item: ItemDetail,
+  localization: Localization,
+): FieldRow[] {
+  return category.fields
+    .slice(1)
+    .filter(field => field.type !== 'photo')
+    .map(field => describeField(field, item, localization))
+    .filter(row => row.text !== '');
+}
+
+function renderFieldRow(row: FieldRow): Html {
+  const { label, value, text, note } = row;
+  const content =
+    value?.type === 'tags'
+      ? value.tags.map(tag => html`<span class="chip">${tag}</span>`)
+      : renderMultiline(text);
+  return html`<div class="field ${classifyLength(row)}">
+    <dt>${label}</dt>
+    <dd>${[content, note && renderCaption(renderMultiline(note))]}</dd>
+  </div>`;
+}
+
+export function renderFieldRows(rows: readonly FieldRow[]): Html {
+  return html`<dl>${rows.map(renderFieldRow)}</dl>`;
+}
