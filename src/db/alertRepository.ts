@@ -38,10 +38,8 @@ export function listNearestAlerts(
   );
 }
 
-export async function markAlertsFired(
-  executor: Executor,
-  alertIds: readonly string[],
-): Promise<void> {
+export async function markAlertsFired(executor: Executor, alerts: readonly Alert[]): Promise<void> {
+  const alertIds = alerts.map(alert => alert.id);
   await executor.execute(
     sql`UPDATE alert SET state = 'fired' WHERE uuid IN ${buildListSql(alertIds)}`,
   );
@@ -55,11 +53,12 @@ export async function cancelExpiredAlerts(executor: Executor, today: CalendarDay
   );
 }
 
-/** Stores the instants that the system holds, by alert id, and clears those of other alerts. */
+/** Stores `fireAt` for the alerts that the system holds, and clears it for the others. */
 export async function writeFireTimes(
   transaction: Transaction,
-  fireTimes: Record<string, number | null>,
+  alerts: readonly Alert[],
 ): Promise<void> {
+  const fireTimes = Object.fromEntries(alerts.map(alert => [alert.id, alert.fireAt]));
   await transaction.execute(
     sql`UPDATE alert SET fire_at = NULL WHERE state = 'scheduled' AND fire_at IS NOT NULL
       AND uuid NOT IN ${buildListSql(Object.keys(fireTimes))}`,

@@ -1,14 +1,13 @@
-import { type Alert, type AlertTime, computeFireTime } from '../../../domain/alert';
+import type { Alert } from '../../../domain/alert';
 import type { Localization } from '../../../i18n/createLocalization';
-import type { ScheduledNotification } from '../../../services/notifications';
+import type { NotificationContent } from '../../../services/notifications';
 
 /** `daysLeft` counts from the day on which the notification is displayed. */
 export function buildNotification(
   alert: Alert,
   daysLeft: number,
-  alertTime: AlertTime,
   { t, formatters }: Localization,
-): ScheduledNotification {
+): NotificationContent {
   return {
     id: alert.id,
     itemId: alert.itemId,
@@ -18,6 +17,5 @@ export function buildNotification(
       relativeDay: formatters.formatRelativeDays(daysLeft),
       day: formatters.formatMonthDay(alert.alertDay),
     }),
-    fireAt: computeFireTime(alert.alertDay, alert.offsetDays, alertTime),
   };
 }
