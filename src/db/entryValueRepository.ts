@@ -6,6 +6,8 @@ import { buildEntryOrderSql } from './entryRepository';
 import { buildRowIdListSql, buildRowIdSql } from './rowIds';
 import { sql } from './sql';
 
+type PointTuple = [day: string, scaled: number, currency: string | null];
+
 /** Returns the ids of the fields for which at least one of the item's entries has a value. */
 export function listEntryFieldIds(executor: Executor, itemId: string): Promise<string[]> {
   return selectIds(
@@ -26,14 +28,14 @@ export async function listTrendPoints(
   fieldId: string,
 ): Promise<TrendPoint[]> {
   const [row] = await executor.execute<{ pointsJson: string }>(
-    sql`SELECT json_group_array(
-        json_object('day', day, 'scaled', value_number, 'currency', value_currency)) AS pointsJson
+    sql`SELECT json_group_array(json_array(day, value_number, value_currency)) AS pointsJson
       FROM (SELECT day, value_number, value_currency FROM repeat_entry_value
         WHERE item_id = ${buildRowIdSql('item', itemId)}
           AND field_id = ${buildRowIdSql('field', fieldId)}
         ORDER BY day, created_at, entry_id)`,
   );
-  return row ? JSON.parse(row.pointsJson) : [];
+  const tuples: PointTuple[] = row ? JSON.parse(row.pointsJson) : [];
+  return tuples.map(([day, scaled, currency]) => ({ day, scaled, currency }));
 }
 
 /**

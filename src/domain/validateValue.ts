@@ -62,7 +62,7 @@ export function validateValue(value: FieldValue): ValidationIssue | null {
   }
 }
 
-/** Adds the rules for an item's own value: required fields and the title's length. */
+/** Adds the rules that depend on the field: required fields and the title's length. */
 export function validateItemValue(
   category: Category,
   field: Field,

@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useMemo } from 'react';
 
 import { GroupCell } from '../../../components/lists/Group';
 import { useScrollProps } from '../../../components/screens/useScrollProps';
+import { ErrorState } from '../../../components/states/ErrorState';
 import { spacing } from '../../../theme/tokens';
 
 /** FlashList would otherwise scroll a new first row out of view. */
@@ -12,6 +13,8 @@ const FOOTER_STYLE = { paddingTop: spacing.lg };
 /** The part of an infinite query's result that PagedList reads. */
 interface PagedQuery<Row> {
   data?: { pages: Row[][] };
+  error?: unknown;
+  isError: boolean;
   hasNextPage: boolean;
   isFetching: boolean;
   fetchNextPage: () => unknown;
@@ -43,6 +46,10 @@ export function PagedList<Row extends { id: string }>({
     if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
   }
 
+  const pageError = query.isError ? (
+    <ErrorState error={query.error} onRetry={loadNextPage} />
+  ) : null;
+
   return (
     <FlashList
       {...scrollProps}
@@ -61,7 +68,7 @@ export function PagedList<Row extends { id: string }>({
           )}
         </>
       }
-      ListFooterComponent={query.hasNextPage ? null : footer}
+      ListFooterComponent={query.hasNextPage ? pageError : footer}
       ListFooterComponentStyle={FOOTER_STYLE}
       renderItem={({ item: row, index }) => (
         <GroupCell isFirst={index === 0 && !firstCell} isLast={index === rows.length - 1}>
