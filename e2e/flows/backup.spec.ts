@@ -24,7 +24,9 @@ test('an encrypted backup restores the same counts on a wiped app', async ({ pag
 
   await expect(
     page.getByText(
-      new RegExp(`^${itemCount} items, .*, ${photoCount} photos, ${categoryCount} categories`),
+      new RegExp(
+        `^${itemCount}\\sitems, .*, ${photoCount}\\sphotos, ${categoryCount}\\scategories`,
+      ),
     ),
   ).toBeVisible();
 });

@@ -116,6 +116,7 @@ defineScenes('backup on a new install', { dataset: 'empty' }, async ({ page, t, 
   await getButton(page, t('common.delete')).click();
   await page.getByRole('tab', { name: t('navigation.tabs.Settings') }).click();
   await getButton(page, t('backup.title')).click();
+  await capture('backup-recent');
   await getButton(page, t('backup.menu.restore')).click();
   await pickFiles(getButton(page, t('backup.restore.pick')), getFixturePath('backup-v1.ist'));
   await getButton(page, t('backup.restore.mergeAction')).click();

@@ -110,6 +110,22 @@ it('says how many photos were left out', async () => {
   expect(screen.getByText(/^1 photo was left out/)).toBeOnTheScreen();
 });
 
+it('returns to the form when the export is cancelled', async () => {
+  const { services } = await openExportScreen();
+  jest
+    .spyOn(services.zip, 'createArchive')
+    .mockImplementation(
+      () =>
+        new Promise((_, reject) => (services.zip.cancel = () => reject(new Error('Cancelled')))),
+    );
+  await pressButton('Export 3 items');
+
+  await pressButton('Cancel');
+
+  expect(screen.getByRole('button', { name: 'Export 3 items' })).toBeOnTheScreen();
+  expect(screen.queryByText('Creating backup…')).not.toBeOnTheScreen();
+});
+
 it('reports low storage and shares nothing', async () => {
   const { services } = await openExportScreen();
   services.fileSystem.setFreeSpace(1000);

@@ -33,9 +33,26 @@ export async function hasScheduledAlerts(executor: Executor): Promise<boolean> {
   return rows.length > 0;
 }
 
-/** Deletes everything except the settings. The other tables' rows cascade. */
+/** Their rows would cascade too, but emptying a whole table is several times faster. */
+const LARGE_CHILD_TABLES = [
+  'repeat_entry_value',
+  'repeat_entry',
+  'change_log',
+  'field_value',
+  'current_value',
+  'item_search',
+  'item_tag',
+];
+
+/** Deletes everything except the settings. */
 export async function deleteAllRecords(transaction: Transaction): Promise<void> {
-  for (const table of ['item', 'category', 'saved_tab', 'custom_statistic']) {
+  for (const table of [
+    ...LARGE_CHILD_TABLES,
+    'item',
+    'category',
+    'saved_tab',
+    'custom_statistic',
+  ]) {
     await transaction.execute(sql`DELETE FROM ${createRawSql(table)}`);
   }
 }

@@ -20,6 +20,7 @@ const COUNT_KEYS = {
 export function formatRecordCounts(t: TFunction, counts: RecordCounts): string {
   return COUNTED_KINDS.flatMap(kind => {
     const count = counts[kind] ?? 0;
-    return count > 0 ? [t(COUNT_KEYS[kind], { count })] : [];
+    // No-break spaces keep each number on the line of its noun.
+    return count > 0 ? [t(COUNT_KEYS[kind], { count }).replaceAll(' ', '\u00a0')] : [];
   }).join(t('backup.counts.separator'));
 }

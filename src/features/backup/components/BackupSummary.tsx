@@ -28,7 +28,7 @@ export function BackupSummary({ fileName, detail, isEncrypted, counts }: BackupS
         icon={isEncrypted ? 'file-lock' : 'file-document'}
         iconColor={tileColors.indigo}
         title={fileName}
-        subtitle={isEncrypted ? `${detail} · ${t('backup.passwordProtected')}` : detail}
+        subtitle={isEncrypted ? `${detail}\n${t('backup.passwordProtected')}` : detail}
       />
       <Figures>
         {COUNT_NAMES.map(name => (

@@ -65,7 +65,7 @@ export const backup = {
     submitCount_other: 'Export {{count, number}} items',
     progress: 'Creating backup…',
     readyTitle: 'Your backup is ready',
-    readyMessage: 'Send or save it somewhere other than this phone.',
+    readyMessage: 'Keep it somewhere other than this phone.',
     missingPhotos_one:
       '{{count, number}} photo was left out because its file is missing on this phone.',
     missingPhotos_other:

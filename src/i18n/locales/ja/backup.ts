@@ -9,7 +9,7 @@ export const backup: Translation<typeof english> = {
   password: 'パスワード',
   status: {
     never: 'バックアップは未作成です',
-    neverMessage: '端末をなくしてもアイテムを失わないよう、今のうちに全体を書き出しましょう。',
+    neverMessage: '端末の紛失や故障に備えて、今のうちに書き出しましょう。',
     today: '全体の書き出し：今日',
     daysAgo_other: '全体の書き出し：{{count, number}}日前',
     exportedAt: '{{time}}より後の変更は含まれていません。',
