@@ -178,3 +178,14 @@ small {
     display: none;
   }
 }
+
+/* A phone keeps the layout of a covered screen. A browser discards it, so lists lose their scroll. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
+/* A multiline input grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}

@@ -4,11 +4,6 @@ import { expect, openApp, test } from '../support';
 
 const SCREEN_CENTER = { x: 195, y: 420 };
 const SECOND_PAGE_OFFSET = 4000;
-// A phone keeps the layout of a covered screen. A browser discards it, so rows would measure 0.
-const COVERED_SCREEN_STYLE = `#root [aria-hidden='true'][style*='display: none'] {
-  display: flex !important;
-  visibility: hidden;
-}`;
 
 function getCenterCardLabel(page: Page) {
   return page.evaluate(
@@ -33,7 +28,6 @@ function scrollList(page: Page, offset: number) {
 
 test('keeps its scroll position beyond the first page after a save', async ({ page }) => {
   await openApp(page, { dataset: 'sample' });
-  await page.addStyleTag({ content: COVERED_SCREEN_STYLE });
   await page.getByRole('button', { name: 'Sort: Recently updated' }).click();
   await page.getByRole('radio', { name: 'Date added' }).click();
   await expect(page.getByRole('radio', { name: 'Date added' })).toBeHidden();
