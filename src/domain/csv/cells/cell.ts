@@ -23,6 +23,11 @@ export function isPlaceholder(text: string): boolean {
   return PLACEHOLDER.test(text);
 }
 
+/** Equal cells have the same key. */
+export function getCellKey({ text, detail }: Cell): string {
+  return detail === '' ? text : `${text}\0${detail}`;
+}
+
 export function rejectCell(issue: CellIssue): CellResult {
   return { isValid: false, issue };
 }

@@ -4,12 +4,15 @@ import { MAX_CHOICE_COUNT } from '../../limits';
 import { getNameKey } from '../../text';
 import { validateItemValue } from '../../validateValue';
 import { acceptValue } from '../../validation';
-import { type CellResult, rejectCell } from '../cells/cell';
+import { type Cell, type CellResult, getCellKey, rejectCell } from '../cells/cell';
 import type { Notation } from '../cells/notation';
 import { parseCell } from '../cells/parseCell';
 import { getCell } from '../file/columns';
 import { type ColumnSource, isWellFormed, type NotationDetection } from './detectNotations';
 import type { ScanRows } from './rowScanner';
+
+/** Most columns repeat a few values. The limit bounds the memory of those that do not. */
+const MAX_CACHED_RESULT_COUNT = 2000;
 
 interface CheckRequest extends ColumnSource {
   detection: NotationDetection;
@@ -26,9 +29,8 @@ export interface ColumnCheck extends CheckRequest {
 }
 
 /** Uses the answer, or else the first possible notation under which the cell is well formed. */
-function parseRowCell(request: CheckRequest, rowIndex: number): CellResult {
-  const { column, field, defaultCurrency, detection, answer = detection.notations[0] } = request;
-  const cell = getCell(column, field.type, rowIndex);
+function parseColumnCell(request: CheckRequest, cell: Cell): CellResult {
+  const { field, defaultCurrency, detection, answer = detection.notations[0] } = request;
   const parseAs = (notation?: Notation) => parseCell(cell, field, defaultCurrency, notation);
   const result = parseAs(answer);
   return isWellFormed(result)
@@ -63,9 +65,10 @@ export async function checkColumn(
   scanRows: ScanRows,
 ): Promise<ColumnCheck> {
   const { resolveChoice, newChoices } = createChoiceResolver(getChoices(request.field));
+  const resultsByKey = new Map<string, CellResult>();
 
-  function readCell(rowIndex: number): CellResult {
-    const result = parseRowCell(request, rowIndex);
+  function validateCell(cell: Cell): CellResult {
+    const result = parseColumnCell(request, cell);
     if (!result.isValid) {
       return result;
     }
@@ -74,6 +77,14 @@ export async function checkColumn(
       return rejectCell(issue);
     }
     return result.value?.type === 'dropdown' ? resolveChoice(result.value.text) : result;
+  }
+
+  function readCell(rowIndex: number): CellResult {
+    const cell = getCell(request.column, request.field.type, rowIndex);
+    const key = getCellKey(cell);
+    const result = resultsByKey.get(key) ?? validateCell(cell);
+    if (resultsByKey.size < MAX_CACHED_RESULT_COUNT) resultsByKey.set(key, result);
+    return result;
   }
 
   const problemRowIndexes: number[] = [];

@@ -1,6 +1,6 @@
 import type { Field } from '../../field';
 import { areValuesEqual } from '../../fieldValue';
-import type { CellResult } from '../cells/cell';
+import { type CellResult, getCellKey } from '../cells/cell';
 import { type Notation, NOTATIONS_BY_TYPE } from '../cells/notation';
 import { parseBoolean } from '../cells/parseBoolean';
 import { parseCell } from '../cells/parseCell';
@@ -64,7 +64,7 @@ export async function detectNotations(
   let commonNotations = allNotations;
   await scanRows(rowIndex => {
     const cell = getCell(column, field.type, rowIndex);
-    const key = `${cell.text}\n${cell.detail}`;
+    const key = getCellKey(cell);
     if (visitedKeys.has(key)) return;
     visitedKeys.add(key);
 

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { Group } from '../../../components/lists/Group';
+import { InlineError } from '../../../components/lists/InlineError';
 import { Row } from '../../../components/lists/Row';
 import { SelectRow } from '../../../components/lists/SelectRow';
-import { InlineError } from '../../../components/lists/InlineError';
 import { SwitchRow } from '../../../components/lists/ToggleRows';
 import { DELIMITER_NAMES } from '../../../domain/csv/file/delimiters';
 import { ENCODINGS } from '../../../domain/csv/file/encodings';

@@ -2,8 +2,8 @@ import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Group } from '../../../components/lists/Group';
-import { SelectRow } from '../../../components/lists/SelectRow';
 import { InlineError } from '../../../components/lists/InlineError';
+import { SelectRow } from '../../../components/lists/SelectRow';
 import { TextField } from '../../../components/lists/TextField';
 import { toCategoryOption } from '../../../components/screens/categoryOption';
 import type { Category } from '../../../domain/category';

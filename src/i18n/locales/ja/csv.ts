@@ -18,7 +18,7 @@ export const csv: Translation<typeof english> = {
     backupMessage: 'CSVファイルに含まれるのは、アイテムの現在の値だけです。',
   },
   export: {
-    title: 'CSVの書き出し',
+    title: 'CSV書き出し',
     contents: 'アイテムごとに1行、現在の値を書き出します。写真と履歴にはバックアップが必要です。',
     categories: 'カテゴリを書き出す',
     tabs: '保存したタブを書き出す',
@@ -92,8 +92,7 @@ export const csv: Translation<typeof english> = {
   problems: {
     title: '問題',
     showAll: 'すべての問題を表示',
-    advice:
-      'これらの行も読み込むには、下で列の種類を変えるか、ファイルを直して選び直してください。',
+    advice: 'これらの行も読み込むには、下で列の種類を変えるか、ファイルを修正してください。',
     skipRows_other: '{{count, number}}行を除く',
     unresolved: 'オンにするか、先に問題を解決してください',
     noValidRows: 'すべての行に問題があるため、まだ読み込めません。',
@@ -121,7 +120,7 @@ export const csv: Translation<typeof english> = {
   },
   result: {
     title: '読み込みが完了しました',
-    message: 'ファイルの行をアイテムとして追加しました。',
+    message: '各行をアイテムとして追加しました。',
     added_other: '{{count, number}}件を追加',
     skipped_other: '{{count, number}}行を除きました',
     skippedRows_other: '行番号：{{rowNumbers}}',
