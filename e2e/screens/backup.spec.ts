@@ -56,7 +56,7 @@ defineScenes('backup with data', { dataset: 'sample' }, async ({ page, t, captur
 
   await getButton(page, t('backup.menu.restore')).click();
   const buffer = readFileSync(file.path);
-  await pickFiles(getButton(page, t('backup.restore.pick')), {
+  await pickFiles(getButton(page, t('common.chooseFile')), {
     name: file.name,
     mimeType: 'application/octet-stream',
     buffer,
@@ -70,7 +70,7 @@ defineScenes('backup with data', { dataset: 'sample' }, async ({ page, t, captur
   await capture('backup-restore-replace');
   await pressDialogButton(page, t('common.cancel'));
 
-  await pickFiles(getButton(page, t('backup.restore.pickAnother')), createFileWithoutPhotos());
+  await pickFiles(getButton(page, t('common.chooseAnotherFile')), createFileWithoutPhotos());
   await getButton(page, t('backup.restore.mergeAction')).click();
   await expect(page.getByRole('alertdialog')).toBeVisible();
   await capture('backup-restore-damaged-photos');
@@ -90,12 +90,12 @@ defineScenes('backup on a new install', { dataset: 'empty' }, async ({ page, t, 
 
   await getButton(page, t('backup.menu.restore')).click();
   await capture('backup-restore-pick');
-  await pickFiles(getButton(page, t('backup.restore.pick')), getFixturePath('photo-1.jpg'));
+  await pickFiles(getButton(page, t('common.chooseFile')), getFixturePath('photo-1.jpg'));
   await expect(getText(page, t('errors.backupNotRecognized'))).toBeVisible();
   await capture('backup-restore-refused');
 
   await pickFiles(
-    getButton(page, t('backup.restore.pickAnother')),
+    getButton(page, t('common.chooseAnotherFile')),
     getFixturePath('backup-v1-encrypted.ist'),
   );
   const password = page.getByRole('alertdialog').getByLabel(t('backup.password'));
@@ -118,7 +118,7 @@ defineScenes('backup on a new install', { dataset: 'empty' }, async ({ page, t, 
   await getButton(page, t('backup.title')).click();
   await capture('backup-recent');
   await getButton(page, t('backup.menu.restore')).click();
-  await pickFiles(getButton(page, t('backup.restore.pick')), getFixturePath('backup-v1.ist'));
+  await pickFiles(getButton(page, t('common.chooseFile')), getFixturePath('backup-v1.ist'));
   await getButton(page, t('backup.restore.mergeAction')).click();
   await expect(getButton(page, t('backup.result.restoreTrashed'))).toBeVisible();
   await capture('backup-restore-trashed');

@@ -1,16 +1,6 @@
 import { indexById } from '../../collections';
 import { getNameKey } from '../../text';
-
-function findNumberedName(name: string, usedKeys: ReadonlySet<string>, maxLength: number): string {
-  for (let number = 2; ; number++) {
-    const suffix = ` (${number})`;
-    const baseName = [...name].slice(0, maxLength - suffix.length).join('');
-    const numberedName = baseName.trimEnd() + suffix;
-    if (!usedKeys.has(getNameKey(numberedName))) {
-      return numberedName;
-    }
-  }
-}
+import { findUnusedName } from '../../uniqueText';
 
 /**
  * Numbers each new or changed name, as in "Books (2)", if another record already has it in
@@ -35,7 +25,7 @@ export function renameConflicts<
     if (hasLocalName(record) || !reservedKeys.has(getKey(record))) {
       return record;
     }
-    const numberedName = findNumberedName(record[property], usedKeys, maxLength);
+    const numberedName = findUnusedName(record[property], usedKeys, maxLength);
     usedKeys.add(getNameKey(numberedName));
     return { ...record, [property]: numberedName };
   });

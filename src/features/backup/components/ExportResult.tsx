@@ -1,27 +1,18 @@
 import { useTranslation } from 'react-i18next';
 
-import { useSnackbar } from '../../../components/overlays/useSnackbar';
+import { FileActions } from '../../../components/files/FileActions';
 import { Banner } from '../../../components/primitives/Banner';
-import { Button } from '../../../components/primitives/Button';
-import { Inset } from '../../../components/primitives/Inset';
+import { DoneHeader } from '../../../components/screens/DoneHeader';
 import { ScrollScreen } from '../../../components/screens/Screen';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { useFormatters } from '../../../i18n/useFormatters';
-import { useServices } from '../../../services/ServicesContext';
 import { tileColors } from '../../../theme/tokens';
 import type { ExportedBackup } from '../operations/exportBackup';
 import { BackupSummary } from './BackupSummary';
-import { DoneHeader } from './DoneHeader';
 
 export function ExportResult({ backup }: { backup: ExportedBackup }) {
   const { t } = useTranslation();
   const { formatByteCount } = useFormatters();
-  const { documentPicker, shareSheet } = useServices();
-  const showSnackbar = useSnackbar();
-
-  async function handleSave() {
-    if (await documentPicker.saveDocument(backup.file)) showSnackbar(t('backup.export.saved'));
-  }
 
   return (
     <ScrollScreen>
@@ -44,19 +35,7 @@ export function ExportResult({ backup }: { backup: ExportedBackup }) {
           message={t('backup.export.missingPhotos', { count: backup.missingPhotoCount })}
         />
       )}
-      <Inset>
-        <Button
-          icon="export-variant"
-          label={t('common.share')}
-          onPress={() => shareSheet.shareFile(backup.file)}
-        />
-        <Button
-          variant="secondary"
-          icon="folder-download-outline"
-          label={t('backup.export.saveToFiles')}
-          onPress={handleSave}
-        />
-      </Inset>
+      <FileActions file={backup.file} savedMessage={t('backup.export.saved')} />
     </ScrollScreen>
   );
 }

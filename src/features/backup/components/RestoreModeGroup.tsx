@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { Group } from '../../../components/lists/Group';
+import { RadioRow } from '../../../components/lists/RadioRow';
 import type { RestoreMode } from '../../../domain/backup/restoreResult';
 import { tileColors } from '../../../theme/tokens';
-import { RadioRow } from './RadioRow';
 
 interface RestoreModeGroupProps {
   mode: RestoreMode;

@@ -5,6 +5,7 @@ import { Row, type RowProps } from '../../../components/lists/Row';
 import { Banner } from '../../../components/primitives/Banner';
 import { Button } from '../../../components/primitives/Button';
 import { Inset } from '../../../components/primitives/Inset';
+import { DoneHeader } from '../../../components/screens/DoneHeader';
 import { ScrollScreen } from '../../../components/screens/Screen';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { type Outcome, OUTCOMES } from '../../../domain/backup/restoreResult';
@@ -12,7 +13,6 @@ import { useOpenTabRoot } from '../../../navigation/useOpenTabRoot';
 import { tileColors } from '../../../theme/tokens';
 import { formatRecordCounts } from '../formatRecordCounts';
 import type { CompletedRestore } from '../hooks/useRestoreBackup';
-import { DoneHeader } from './DoneHeader';
 import { TrashedItemsBanner } from './TrashedItemsBanner';
 
 const OUTCOME_ICONS: Record<Outcome, Pick<RowProps, 'icon' | 'iconColor'>> = {

@@ -80,7 +80,7 @@ export function RestoreReview({
           label={t(hasStoredData ? `backup.restore.${mode}Action` : 'backup.restore.restoreAction')}
           onPress={handleRestore}
         />
-        <TextButton label={t('backup.restore.pickAnother')} onPress={onPickAnother} />
+        <TextButton label={t('common.chooseAnotherFile')} onPress={onPickAnother} />
       </Inset>
     </ScrollScreen>
   );

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Group } from '../../../components/lists/Group';
+import { RadioRow } from '../../../components/lists/RadioRow';
 import { toIconName } from '../../../components/primitives/Icon';
 import { MultiOptionSheet, OptionSheet } from '../../../components/screens/OptionSheet';
 import type { BackupScope } from '../../../domain/backup/backupScope';
@@ -11,7 +12,6 @@ import { useCategories } from '../../../store/useCategories';
 import { tileColors } from '../../../theme/tokens';
 import { useCategoryItemCountsQuery } from '../../categories/api';
 import { useListTabsQuery } from '../../tabs/api';
-import { RadioRow } from './RadioRow';
 
 interface ScopeGroupProps {
   scope: BackupScope;

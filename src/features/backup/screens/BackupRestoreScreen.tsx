@@ -1,29 +1,28 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FilePrompt } from '../../../components/files/FilePrompt';
 import { usePressHandler } from '../../../components/primitives/usePressHandler';
 import { Header } from '../../../components/screens/Header';
 import { Screen } from '../../../components/screens/Screen';
 import { QueryContent } from '../../../components/states/QueryContent';
 import type { RestoreMode } from '../../../domain/backup/restoreResult';
-import type { ScreenProps } from '../../../navigation/types';
+import { useOnPresented } from '../../../navigation/useOnPresented';
 import { useCountStoredRecordsQuery } from '../api';
 import { RestoreReport } from '../components/RestoreReport';
 import { RestoreReview } from '../components/RestoreReview';
-import { RestoreStart } from '../components/RestoreStart';
-import { useOnPresented } from '../hooks/useOnPresented';
 import { usePickedBackup } from '../hooks/usePickedBackup';
 import { type CompletedRestore, useRestoreBackup } from '../hooks/useRestoreBackup';
 import type { CheckedBackup } from '../operations/checkBackup';
 
-export function BackupRestoreScreen({ navigation }: ScreenProps<'BackupRestore'>) {
+export function BackupRestoreScreen() {
   const { t } = useTranslation();
   const storedCountsQuery = useCountStoredRecordsQuery();
   const { backup, error, pickBackup, releaseBackup } = usePickedBackup();
   const restoreBackup = useRestoreBackup();
   const [result, setResult] = useState<CompletedRestore>();
   const handlePick = usePressHandler(pickBackup);
-  useOnPresented(navigation, handlePick);
+  useOnPresented(handlePick);
 
   async function handleRestore(checkedBackup: CheckedBackup, mode: RestoreMode) {
     const completedRestore = await restoreBackup(checkedBackup, mode);
@@ -49,7 +48,14 @@ export function BackupRestoreScreen({ navigation }: ScreenProps<'BackupRestore'>
           )}
         </QueryContent>
       ) : (
-        <RestoreStart error={error} onPick={handlePick} />
+        <FilePrompt
+          icon="backup-restore"
+          title={t('backup.restore.pickTitle')}
+          message={t('backup.restore.pickMessage')}
+          errorTitle={t('backup.restore.failedTitle')}
+          error={error}
+          onPick={handlePick}
+        />
       )}
     </Screen>
   );

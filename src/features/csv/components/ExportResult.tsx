@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { FileActions } from '../../../components/files/FileActions';
 import { Group } from '../../../components/lists/Group';
 import { Row } from '../../../components/lists/Row';
+import { DoneHeader } from '../../../components/screens/DoneHeader';
 import { ScrollScreen } from '../../../components/screens/Screen';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { tileColors } from '../../../theme/tokens';
-import { DoneHeader } from '../../backup/components/DoneHeader';
 import type { ExportedCsv } from '../operations/exportCsv';
 
 export function ExportResult({ result }: { result: ExportedCsv }) {

@@ -7,10 +7,10 @@ import { Banner } from '../../../components/primitives/Banner';
 import { Button } from '../../../components/primitives/Button';
 import { toIconName } from '../../../components/primitives/Icon';
 import { Inset } from '../../../components/primitives/Inset';
+import { DoneHeader } from '../../../components/screens/DoneHeader';
 import { ScrollScreen } from '../../../components/screens/Screen';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { tileColors } from '../../../theme/tokens';
-import { DoneHeader } from '../../backup/components/DoneHeader';
 import type { ImportResult } from '../operations/importCsv';
 
 const MAX_LISTED_ROW_COUNT = 30;

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Group } from '../../../components/lists/Group';
+import { RadioRow } from '../../../components/lists/RadioRow';
 import { Row } from '../../../components/lists/Row';
 import type { ColumnCheck } from '../../../domain/csv/plan/checkColumn';
 import type { Reading } from '../../../domain/csv/plan/detectNotations';
@@ -8,7 +9,6 @@ import { chooseNotation } from '../../../domain/csv/plan/importPlan';
 import { toDraft } from '../../../domain/fieldDraft';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { tileColors } from '../../../theme/tokens';
-import { RadioRow } from '../../backup/components/RadioRow';
 import type { PlanEditorProps } from './planEditorProps';
 
 interface QuestionGroupProps extends PlanEditorProps {

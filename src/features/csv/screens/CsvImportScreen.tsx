@@ -8,16 +8,15 @@ import { useCancelAction } from '../../../components/screens/EditorHeader';
 import { Header } from '../../../components/screens/Header';
 import { Screen } from '../../../components/screens/Screen';
 import type { CheckedPlan } from '../../../domain/csv/plan/checkPlan';
-import type { ScreenProps } from '../../../navigation/types';
+import { useOnPresented } from '../../../navigation/useOnPresented';
 import { useNotificationPermission } from '../../../store/useNotificationPermission';
-import { useOnPresented } from '../../backup/hooks/useOnPresented';
 import { useImportCsvMutation } from '../api';
 import { ImportReport } from '../components/ImportReport';
 import { ImportReview } from '../components/ImportReview';
 import { useImportDraft } from '../hooks/useImportDraft';
 import type { ImportOptions, ImportResult } from '../operations/importCsv';
 
-export function CsvImportScreen({ navigation }: ScreenProps<'CsvImport'>) {
+export function CsvImportScreen() {
   const { t } = useTranslation();
   const runTask = useTask();
   const cancelAction = useCancelAction();
@@ -26,7 +25,7 @@ export function CsvImportScreen({ navigation }: ScreenProps<'CsvImport'>) {
   const { draft, error, pickFile, getActions } = useImportDraft();
   const [result, setResult] = useState<ImportResult>();
   const handlePick = usePressHandler(pickFile);
-  useOnPresented(navigation, handlePick);
+  useOnPresented(handlePick);
 
   async function handleImport(plan: CheckedPlan, options: ImportOptions) {
     const importResult = await runTask(

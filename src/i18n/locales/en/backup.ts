@@ -70,15 +70,12 @@ export const backup = {
       '{{count, number}} photo was left out because its file is missing on this phone.',
     missingPhotos_other:
       '{{count, number}} photos were left out because their files are missing on this phone.',
-    saveToFiles: 'Save to files',
     saved: 'Backup saved',
   },
   restore: {
     title: 'Restore backup',
     pickTitle: 'Choose a backup',
     pickMessage: 'Pick an .ist file. You’ll see what it holds before anything changes.',
-    pick: 'Choose file',
-    pickAnother: 'Choose another file',
     failedTitle: 'Can’t restore this file',
     opening: 'Opening backup…',
     checking: 'Checking backup…',

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useCancelAction } from '../../../components/screens/EditorHeader';
-import { Header } from '../../../components/screens/Header';
+import { useCancelAction } from './EditorHeader';
+import { Header } from './Header';
 
 /** Replaces a modal's Cancel, which would suggest that a finished task can still be undone. */
 export function DoneHeader({ title }: { title: string }) {

@@ -1,12 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useEffect, useEffectEvent } from 'react';
 
-import type { ScreenProps } from '../../../navigation/types';
+import type { RootStackParamList } from './types';
 
 /** Calls `callback` once, after the screen's transition: iOS presents nothing during one. */
-export function useOnPresented(
-  navigation: ScreenProps<'BackupRestore'>['navigation'],
-  callback: () => void,
-): void {
+export function useOnPresented(callback: () => void): void {
+  const navigation = useNavigation<NativeStackNavigationProp<RootStackParamList>>();
   const handlePresented = useEffectEvent(callback);
 
   useEffect(() => {

@@ -1,5 +1,5 @@
-import { Row, type RowProps } from '../../../components/lists/Row';
-import { Checkbox } from '../../../components/primitives/Checkbox';
+import { Checkbox } from '../primitives/Checkbox';
+import { Row, type RowProps } from './Row';
 
 export function RadioRow({ isSelected, ...rowProps }: RowProps & { isSelected: boolean }) {
   return (
