@@ -102,7 +102,7 @@ function renderEntries(
   return renderTable(entries, [
     {
       header: t('history.editor.date'),
-      width: '17%',
+      width: '18%',
       renderCell: ({ day }) => formatters.formatDay(day),
     },
     ...figureFields.map(field => buildFigureColumn(field, localization)),
@@ -149,8 +149,8 @@ function renderChanges(
     .map(change => describeChange(change, getRequired(fieldsById, change.fieldId), localization))
     .reverse();
   return renderTable(rows, [
-    { header: t('history.editor.date'), width: '27%', renderCell: row => row.time },
-    { header: t('pdf.field'), width: '19%', renderCell: row => row.label },
+    { header: t('history.editor.date'), width: '26%', renderCell: row => row.time },
+    { header: t('pdf.field'), width: '16%', renderCell: row => row.label },
     { header: t('history.changes.before'), renderCell: row => renderMultiline(row.before) },
     { header: t('history.changes.after'), renderCell: row => renderMultiline(row.after) },
   ]);

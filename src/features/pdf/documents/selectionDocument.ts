@@ -37,6 +37,7 @@ const STYLES = html`<style>
   .cover {
     float: right;
     width: 20%;
+    text-align: right;
   }
   .contents {
     margin: 0 22% 0 ${spacing.xxxl}px;
@@ -52,6 +53,11 @@ const STYLES = html`<style>
   .contents .short {
     display: inline-block;
     width: 33.3%;
+    vertical-align: top;
+  }
+  .contents .medium {
+    display: inline-block;
+    min-width: 66.6%;
     vertical-align: top;
   }
   .contents dt {
@@ -115,7 +121,7 @@ export function buildSelectionDocument(
   localization: Localization,
 ): PdfDocument {
   const { t } = localization;
-  const title = t('common.itemCount', { count: contents.items.length });
+  const title = t('pdf.selectionTitle', { count: contents.items.length });
   const categoryNames = contents.categories.map(category => category.name);
   return {
     name: `${title} - ${categoryNames.join(', ')}`,

@@ -34,6 +34,8 @@ const COUNTERS = [
   { key: 'entries', labelKey: 'statistics.repeatEntries', color: tileColors.teal },
 ] as const;
 
+type SubtotalCountKey = 'common.itemCount' | 'history.entries.count';
+
 function buildFigure(
   label: string,
   series: SummarizedSeries,
@@ -61,26 +63,34 @@ function renderBreakdown(
   { currency, breakdown }: CurrencyTotal,
   { t, formatters }: Localization,
 ): Html {
-  const { formatAmount, formatCount } = formatters;
-  const renderSubtotal = ({ count, sum }: Subtotal) =>
-    count === 0
-      ? '–'
-      : html`${formatAmount(sum, currency)} <span class="caption">(${formatCount(count)})</span>`;
+  const { formatAmount } = formatters;
+
+  function renderSubtotal({ count, sum }: Subtotal, countKey: SubtotalCountKey): HtmlContent {
+    if (count === 0) return '–';
+    const countText = t(countKey, { count });
+    return html`<span class="caption">${countText} ·</span> ${formatAmount(sum, currency)}`;
+  }
+
   return renderTable(breakdown, [
     {
       header: t('statistics.totals.byCategory'),
-      width: '37%',
+      width: '28%',
       renderCell: ({ category, field }) => renderCategory(category, field.label),
     },
-    { header: t('pdf.items'), align: 'right', renderCell: ({ items }) => renderSubtotal(items) },
+    {
+      header: t('pdf.items'),
+      align: 'right',
+      renderCell: ({ items }) => renderSubtotal(items, 'common.itemCount'),
+    },
     {
       header: t('statistics.repeatEntries'),
       align: 'right',
-      renderCell: ({ entries }) => renderSubtotal(entries),
+      renderCell: ({ entries }) => renderSubtotal(entries, 'history.entries.count'),
     },
     {
       header: t('statistics.aggregations.sum'),
       align: 'right',
+      width: '18%',
       renderCell: ({ sum }) => html`<strong>${formatAmount(sum, currency)}</strong>`,
     },
   ]);

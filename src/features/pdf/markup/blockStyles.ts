@@ -13,14 +13,19 @@ export const BLOCK_STYLES = html`<style>
   }
   .card-header {
     display: flex;
-    gap: ${spacing.xxl}px;
+    flex-wrap: wrap;
+    gap: ${spacing.xs}px ${spacing.xxl}px;
     margin-bottom: ${spacing.sm}px;
   }
   .card-title {
-    flex: 1 1 30%;
+    flex: 1 1 25%;
   }
   .card-header .figure {
     text-align: right;
+  }
+  .figure {
+    max-width: 100%;
+    overflow-wrap: break-word;
   }
   .figure strong {
     display: block;
@@ -29,6 +34,7 @@ export const BLOCK_STYLES = html`<style>
   }
   .tiles {
     display: flex;
+    flex-wrap: wrap;
     gap: ${spacing.sm}px;
     margin-bottom: ${spacing.sm}px;
     break-inside: avoid;
@@ -71,17 +77,18 @@ export const BLOCK_STYLES = html`<style>
     break-inside: avoid;
   }
   .points {
-    margin: ${spacing.sm}px -${spacing.lg}px 0 0;
+    margin: ${spacing.sm}px -${spacing.xs}px 0 0;
     font-size: 0;
   }
   .point {
     display: inline-flex;
     justify-content: space-between;
     gap: ${spacing.sm}px;
-    width: calc(33.3% - ${spacing.lg}px);
-    margin-right: ${spacing.lg}px;
-    padding: 3px 0;
-    border-top: 1px solid ${colors.separator};
+    width: calc(33.3% - ${spacing.xs}px);
+    margin: 0 ${spacing.xs}px ${spacing.xs}px 0;
+    padding: 2px ${spacing.sm}px;
+    border-radius: 6px;
+    background: ${colors.background};
     font-size: 11px;
     vertical-align: top;
   }
@@ -97,6 +104,15 @@ export const BLOCK_STYLES = html`<style>
   }
   .card table {
     margin-top: ${spacing.sm}px;
+    font-size: ${typography.badge.fontSize}px;
+  }
+  .card th,
+  .card td {
+    padding-block: 3px;
+  }
+  .cell .chip {
+    margin-block: 0;
+    padding-block: 0;
   }
   th,
   td {

@@ -1,16 +1,19 @@
+import { estimateTextWidth } from '../../../components/charts/textWidth';
 import type { Category } from '../../../domain/category';
 import type { Field } from '../../../domain/field';
 import { areValuesEqual, type FieldValue } from '../../../domain/fieldValue';
 import type { ItemDetail } from '../../../domain/item';
 import type { Localization } from '../../../i18n/createLocalization';
+import { typography } from '../../../theme/tokens';
 import { renderCaption, renderMultiline } from './blocks';
 import { type Html, html } from './html';
 
-const MAX_SHORT_LENGTH = 40;
+/** In CSS pixels. A selection prints three short values side by side. */
+const MAX_SHORT_WIDTH = 150;
 const MAX_MEDIUM_LENGTH = 1000;
 const MAX_MEDIUM_LINE_COUNT = 15;
 
-export interface FieldRow {
+interface FieldRow {
   label: string;
   value: FieldValue | undefined;
   text: string;
@@ -23,7 +26,9 @@ export function classifyLength({ text, note = '' }: FieldRow): 'short' | 'medium
   if (allText.length > MAX_MEDIUM_LENGTH || allText.split('\n').length > MAX_MEDIUM_LINE_COUNT) {
     return 'long';
   }
-  return allText.length > MAX_SHORT_LENGTH ? 'medium' : 'short';
+  return estimateTextWidth(text, typography.caption.fontSize) > MAX_SHORT_WIDTH
+    ? 'medium'
+    : 'short';
 }
 
 function describeField(field: Field, item: ItemDetail, localization: Localization): FieldRow {

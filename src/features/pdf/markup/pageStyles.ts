@@ -38,6 +38,7 @@ export function renderPageStyles(layout: PdfPageLayout, language: Language): Htm
       font-size: ${typography.caption.fontSize}px;
       line-height: 1.45;
       overflow-wrap: anywhere;
+      text-rendering: geometricPrecision;
       -webkit-print-color-adjust: exact;
       -webkit-text-size-adjust: none;
     }

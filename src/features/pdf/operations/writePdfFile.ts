@@ -70,8 +70,9 @@ async function renderToExports(
  * cancellation rejects at once while the abandoned call keeps the mutex.
  */
 export function writePdfFile(context: OperationContext, request: RenderRequest): Promise<string> {
+  const estimatedByteCount = request.source.length;
   const writing = runExclusive(() =>
-    runWithFreeSpace(context, request.source.length, () => renderToExports(context, request)),
+    runWithFreeSpace(context, estimatedByteCount, () => renderToExports(context, request)),
   );
   return rejectOnCancel(writing, request.task);
 }

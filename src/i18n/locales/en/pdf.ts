@@ -3,6 +3,8 @@ export const pdf = {
   creating: 'Creating PDF…',
   exportedOn: 'Exported {{day}}',
   addedOn: 'Added {{day}}',
+  selectionTitle_one: '{{count, number}} item',
+  selectionTitle_other: '{{count, number}} items',
   details: 'Details',
   items: 'Items',
   field: 'Field',

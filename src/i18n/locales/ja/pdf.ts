@@ -6,6 +6,7 @@ export const pdf: Translation<typeof english> = {
   creating: 'PDFを作成中…',
   exportedOn: '書き出し日：{{day}}',
   addedOn: '{{day}}に追加',
+  selectionTitle_other: 'アイテム{{count, number}}件',
   details: '詳細',
   items: 'アイテム',
   field: 'フィールド',

@@ -6,6 +6,7 @@ export const pdf: Translation<typeof english> = {
   creating: 'PDF 만드는 중…',
   exportedOn: '내보낸 날짜: {{day}}',
   addedOn: '{{day}} 추가',
+  selectionTitle_other: '항목 {{count, number}}개',
   details: '상세 정보',
   items: '항목',
   field: '필드',
