@@ -67,7 +67,7 @@ it('breaks a total down into items and entries', async () => {
 
   await exportStatisticsPdf(context, QUERY);
 
-  expect(getPdfText(context)).toContain('Food · Price $4.00 (1) $11.00 (2) $15.00');
+  expect(getPdfText(context)).toContain('Food · Price 1 item · $4.00 2 entries · $11.00 $15.00');
 });
 
 it('prints the figures of the trend', async () => {
