@@ -22,7 +22,7 @@ export const csv = {
     tabs: 'Export a saved tab',
     emptyTitle: 'Nothing to export yet',
     emptyMessage: 'Create a category and add some items first.',
-    createCategory: 'Create a category',
+    createCategory: 'Create category',
     progress: 'Creating CSV file…',
     readyTitle: 'Your CSV file is ready',
     readyMessage: 'Open it in Excel, Numbers or Google Sheets.',
