@@ -15,6 +15,7 @@ import { buildItemRecord } from './buildItemRecord';
 import type { Illustration } from './illustrations/shapes';
 import type { CategorizedItem } from './items';
 import { buildSampleCategories } from './sampleCategories';
+import { SAVED_VIEW_NAMES } from './savedViewNames';
 import { buildSampleStatistics, buildSampleTabs } from './savedViews';
 
 export const MAX_ITEM_AGE_DAYS = 3 * 365;
@@ -57,8 +58,8 @@ export function buildDataset(
 
   return {
     categories: Object.values(categories).map(({ category }) => category),
-    tabs: buildSampleTabs(categories, createdAt),
-    statistics: buildSampleStatistics(categories, createdAt),
+    tabs: buildSampleTabs(categories, SAVED_VIEW_NAMES[language], createdAt),
+    statistics: buildSampleStatistics(categories, SAVED_VIEW_NAMES[language], createdAt),
     batches: buildBatches(),
     illustrations,
   };

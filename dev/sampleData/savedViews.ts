@@ -2,6 +2,7 @@ import type { CustomStatistic } from '../../src/domain/customStatistic';
 import { createId } from '../../src/domain/id';
 import type { SavedTab } from '../../src/domain/savedTab';
 import type { SampleCategories, SampleCategory } from './sampleCategories';
+import type { SavedViewNames } from './savedViewNames';
 
 function referenceField({ category, getField }: SampleCategory, fieldKey: string) {
   return { categoryId: category.id, fieldId: getField(fieldKey).id };
@@ -9,15 +10,17 @@ function referenceField({ category, getField }: SampleCategory, fieldKey: string
 
 export function buildSampleTabs(
   { books, food, medicine }: SampleCategories,
+  names: SavedViewNames,
   updatedAt: number,
 ): SavedTab[] {
+  const expiryFields = [referenceField(food, 'expiry'), referenceField(medicine, 'medicineExpiry')];
   return [
     {
       id: createId(),
-      name: 'Expiring soon',
+      name: names.expiringSoon,
       matchMode: 'any',
-      conditions: [food, medicine].map(category => ({
-        ...referenceField(category, 'expiry'),
+      conditions: expiryFields.map(field => ({
+        ...field,
         fieldType: 'alertDate',
         operator: 'withinNextDays',
         value: 7,
@@ -27,7 +30,7 @@ export function buildSampleTabs(
     },
     {
       id: createId(),
-      name: 'To read',
+      name: names.toRead,
       matchMode: 'all',
       conditions: [
         {
@@ -45,25 +48,26 @@ export function buildSampleTabs(
 
 export function buildSampleStatistics(
   { food, measurements, purchases }: SampleCategories,
+  names: SavedViewNames,
   updatedAt: number,
 ): CustomStatistic[] {
   const definitions = [
     {
-      name: 'Spending by tag',
+      name: names.spendingByTag,
       ...referenceField(purchases, 'price'),
       aggregation: 'sum',
       grouping: 'tag',
       chart: 'bar',
     },
     {
-      name: 'Average weight',
+      name: names.averageWeight,
       ...referenceField(measurements, 'weight'),
       aggregation: 'average',
       grouping: 'week',
       chart: 'line',
     },
     {
-      name: 'Weekly groceries',
+      name: names.weeklyGroceries,
       ...referenceField(food, 'price'),
       aggregation: 'sum',
       grouping: 'week',

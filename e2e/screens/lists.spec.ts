@@ -44,7 +44,7 @@ defineScenes('home without categories', { dataset: 'empty' }, async ({ page, t, 
   await capture('category-items-empty');
 });
 
-defineScenes('home', { dataset: 'sample' }, async ({ page, t, capture }) => {
+defineScenes('home', { dataset: 'sample' }, async ({ page, t, viewNames, capture }) => {
   await expect(getCard(page, 'Greek yogurt')).toBeVisible();
   await capture('home-all');
 
@@ -52,7 +52,7 @@ defineScenes('home', { dataset: 'sample' }, async ({ page, t, capture }) => {
   await capture('home-menu');
   await page.getByText(t('common.cancel')).click();
 
-  await getTab(page, 'Expiring soon').click();
+  await getTab(page, viewNames.expiringSoon).click();
   await expect(getCard(page, '저지방 우유')).toBeVisible();
   await capture('home-saved-tab');
 
@@ -62,7 +62,7 @@ defineScenes('home', { dataset: 'sample' }, async ({ page, t, capture }) => {
   await expect(page.getByText(t('home.noMatches.title'))).toBeVisible();
   await capture('home-no-matches');
 
-  await longPress(getTab(page, 'Expiring soon'), page.getByText(t('tabs.deleteTab')));
+  await longPress(getTab(page, viewNames.expiringSoon), page.getByText(t('tabs.deleteTab')));
   await capture('home-tab-menu');
 });
 

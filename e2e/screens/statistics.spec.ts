@@ -38,62 +38,66 @@ async function showLast12Months(page: Page, t: TFunction): Promise<void> {
   await closeSheet(getButton(page, t('statistics.range.presets.last12Months')));
 }
 
-defineScenes('statistics report', { dataset: 'sample' }, async ({ page, t, capture }) => {
-  await openStatistics(page, t);
-  await expect(getHeading(page, t('statistics.totals.title'))).toBeVisible();
-  await capture('statistics-month');
+defineScenes(
+  'statistics report',
+  { dataset: 'sample' },
+  async ({ page, t, viewNames, capture }) => {
+    await openStatistics(page, t);
+    await expect(getHeading(page, t('statistics.totals.title'))).toBeVisible();
+    await capture('statistics-month');
 
-  await chooseOption(page, t('statistics.period.units.week'));
-  await capture('statistics-week');
-  await pressButton(page, t('statistics.period.next'));
-  await expect(page.getByText(t('statistics.totals.empty'))).toBeVisible();
-  await capture('statistics-empty-period');
+    await chooseOption(page, t('statistics.period.units.week'));
+    await capture('statistics-week');
+    await pressButton(page, t('statistics.period.next'));
+    await expect(page.getByText(t('statistics.totals.empty'))).toBeVisible();
+    await capture('statistics-empty-period');
 
-  await chooseOption(page, t('statistics.period.units.custom'));
-  await pressButton(page, t('statistics.range.start'));
-  await pickDate(page, `${new Date().getFullYear() + 2}-01-01`);
-  await expect(page.getByText(t('validation.reversedRange'))).toBeVisible();
-  await capture('statistics-range');
-  await closeSheet(getButton(page, t('common.cancel')));
+    await chooseOption(page, t('statistics.period.units.custom'));
+    await pressButton(page, t('statistics.range.start'));
+    await pickDate(page, `${new Date().getFullYear() + 2}-01-01`);
+    await expect(page.getByText(t('validation.reversedRange'))).toBeVisible();
+    await capture('statistics-range');
+    await closeSheet(getButton(page, t('common.cancel')));
 
-  await showLast12Months(page, t);
-  const totalChart = page.getByRole('img', { name: /[$₩¥]/ }).first();
-  await totalChart.click();
-  await capture('statistics-selected-bar');
-  await page.getByRole('button', { name: /, \$/ }).click();
-  await expect(page.getByText(t('statistics.totals.byCategory'))).toBeVisible();
-  await capture('statistics-breakdown');
-  await closeSheet(getButton(page, t('common.close')));
+    await showLast12Months(page, t);
+    const totalChart = page.getByRole('img', { name: /[$₩¥]/ }).first();
+    await totalChart.click();
+    await capture('statistics-selected-bar');
+    await page.getByRole('button', { name: /, \$/ }).click();
+    await expect(page.getByText(t('statistics.totals.byCategory'))).toBeVisible();
+    await capture('statistics-breakdown');
+    await closeSheet(getButton(page, t('common.close')));
 
-  await scrollToTop(getHeading(page, t('statistics.trend.title')));
-  await capture('statistics-trend');
-  await page
-    .getByRole('img', { name: t('templates.fields.weight') })
-    .first()
-    .click();
-  await capture('statistics-selected-point');
-  await pressButton(page, t('statistics.trend.field'));
-  await capture('statistics-trend-fields');
-  await page
-    .getByRole('radio', { name: t('templates.fields.price') })
-    .first()
-    .click();
-  await capture('statistics-trend-currencies');
-  await pressButton(page, `${t('statistics.trend.item')}, ${t('statistics.trend.allItems')}`);
-  await expect(page.getByRole('radio', { name: t('statistics.trend.allItems') })).toBeVisible();
-  await capture('statistics-trend-items');
-  await closeSheet(getButton(page, t('common.cancel')));
+    await scrollToTop(getHeading(page, t('statistics.trend.title')));
+    await capture('statistics-trend');
+    await page
+      .getByRole('img', { name: t('templates.fields.weight') })
+      .first()
+      .click();
+    await capture('statistics-selected-point');
+    await pressButton(page, t('statistics.trend.field'));
+    await capture('statistics-trend-fields');
+    await page
+      .getByRole('radio', { name: t('templates.fields.price') })
+      .first()
+      .click();
+    await capture('statistics-trend-currencies');
+    await pressButton(page, `${t('statistics.trend.item')}, ${t('statistics.trend.allItems')}`);
+    await expect(page.getByRole('radio', { name: t('statistics.trend.allItems') })).toBeVisible();
+    await capture('statistics-trend-items');
+    await closeSheet(getButton(page, t('common.cancel')));
 
-  await scrollToTop(getHeading(page, t('statistics.activity')));
-  await capture('statistics-activity');
-  await scrollToTop(getHeading(page, t('statistics.custom.title')));
-  await capture('statistics-custom');
-  await pressButton(page, t('statistics.custom.allTags'));
-  await capture('statistics-tags');
-  await closeSheet(getButton(page, t('common.close')));
-  await scrollToTop(page.getByText('Average weight'));
-  await capture('statistics-gaps');
-});
+    await scrollToTop(getHeading(page, t('statistics.activity')));
+    await capture('statistics-activity');
+    await scrollToTop(getHeading(page, t('statistics.custom.title')));
+    await capture('statistics-custom');
+    await pressButton(page, t('statistics.custom.allTags'));
+    await capture('statistics-tags');
+    await closeSheet(getButton(page, t('common.close')));
+    await scrollToTop(page.getByText(viewNames.averageWeight));
+    await capture('statistics-gaps');
+  },
+);
 
 defineScenes('statistic builder', { dataset: 'sample' }, async ({ page, t, capture }) => {
   await openStatistics(page, t);

@@ -51,20 +51,20 @@ defineScenes('tabs new', { dataset: 'sample' }, async ({ page, t, capture }) => 
   await capture('tabs-saved');
 });
 
-defineScenes('tabs existing', { dataset: 'sample' }, async ({ page, t, capture }) => {
+defineScenes('tabs existing', { dataset: 'sample' }, async ({ page, t, viewNames, capture }) => {
   await openManageTabs(page, t);
   await expect(page.getByText(t('tabs.manage.hint'))).toBeVisible();
   await capture('tabs-manage');
-  await getRow(page, 'Expiring soon').click();
+  await getRow(page, viewNames.expiringSoon).click();
   await expect(getRow(page, t('tabs.deleteTab'))).toBeVisible();
   await capture('tabs-builder-edit');
   await getRow(page, t('tabs.deleteTab')).click();
-  await getRow(page, t('tabs.manage.deleteNamed', { name: 'To read' })).click();
+  await getRow(page, t('tabs.manage.deleteNamed', { name: viewNames.toRead })).click();
   await expect(page.getByText(t('tabs.manage.emptyTitle'))).toBeVisible();
   await capture('tabs-manage-empty');
 });
 
-defineScenes('tabs broken', { dataset: 'sample' }, async ({ page, t, capture }) => {
+defineScenes('tabs broken', { dataset: 'sample' }, async ({ page, t, viewNames, capture }) => {
   await page.getByRole('tab', { name: t('navigation.tabs.Categories') }).click();
   await getRow(page, t('templates.names.books')).click({ delay: 700 });
   await page.getByText(t('categories.editCategory'), { exact: true }).click();
@@ -74,7 +74,7 @@ defineScenes('tabs broken', { dataset: 'sample' }, async ({ page, t, capture }) 
   await getRow(page, t('common.save')).click();
 
   await page.getByRole('tab', { name: t('navigation.tabs.Home') }).click();
-  await page.getByRole('tab', { name: 'To read' }).click();
+  await page.getByRole('tab', { name: viewNames.toRead }).click();
   await expect(page.getByText(t('tabs.broken.title'))).toBeVisible();
   await capture('tabs-broken');
   await getRow(page, t('tabs.editTab')).click();

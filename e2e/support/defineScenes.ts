@@ -4,6 +4,7 @@ import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import type { DatasetName } from '../../dev/sampleData/datasetName';
+import { SAVED_VIEW_NAMES, type SavedViewNames } from '../../dev/sampleData/savedViewNames';
 import { createTranslator } from '../../src/i18n/createI18n';
 import { type AppFixtures, test } from './fixtures';
 import { openApp } from './openApp';
@@ -16,6 +17,8 @@ interface SceneContext extends AppFixtures {
   page: Page;
   /** Translates into the variant's language. */
   t: TFunction;
+  /** The names of the sample tabs and statistics in the variant's language. */
+  viewNames: SavedViewNames;
   /** Writes `<variant>/<name>.png` from `targetPage`, which defaults to the app's page. */
   capture(name: string, targetPage?: Page): Promise<void>;
 }
@@ -44,6 +47,7 @@ export function defineScenes(
           device,
           allowConsoleMessage,
           t: createTranslator(variant.language),
+          viewNames: SAVED_VIEW_NAMES[variant.language],
           capture: (name, targetPage = page) => captureScreen(targetPage, variant, name),
         });
       });

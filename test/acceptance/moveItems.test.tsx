@@ -34,7 +34,7 @@ it('moves an item with the value of a field that the target lacks', async () => 
   await pressButton('Move');
   await pressButton(/^Coffee, Food/);
 
-  expect(screen.getByText('Moved 1 item to “Food”')).toBeOnTheScreen();
+  expect(screen.getByText('1 item moved to “Food”')).toBeOnTheScreen();
   expect(screen.getByText('Roastery')).toBeOnTheScreen();
 });
 

@@ -7,7 +7,7 @@ export const medicine: SampleItem[] = [
     updatedMinutesAgo: 130,
     values: {
       remaining: 60,
-      expiry: -3,
+      medicineExpiry: -3,
       dosage: 'One tablet a day',
       prescription: false,
       pharmacyPhone: '+1 (202) 555-0142',
@@ -21,7 +21,7 @@ export const medicine: SampleItem[] = [
   {
     title: 'Vitamin D',
     createdDaysAgo: 68,
-    values: { remaining: 120, expiry: 410, dosage: 'One with breakfast', price: 11.49 },
+    values: { remaining: 120, medicineExpiry: 410, dosage: 'One with breakfast', price: 11.49 },
     entries: [
       { daysAgo: 38, values: { remaining: 91 } },
       { daysAgo: 9, values: { remaining: 63 } },
@@ -32,7 +32,7 @@ export const medicine: SampleItem[] = [
     createdDaysAgo: 24,
     values: {
       remaining: 36,
-      expiry: 200,
+      medicineExpiry: 200,
       dosage: 'Every other morning',
       prescription: true,
       pharmacyPhone: '+1 (202) 555-0142',
@@ -44,12 +44,12 @@ export const medicine: SampleItem[] = [
     title: '종합 감기약',
     createdDaysAgo: 101,
     currency: 'KRW',
-    values: { remaining: 6, expiry: 45, dosage: '식후 30분', price: 4500 },
+    values: { remaining: 6, medicineExpiry: 45, dosage: '식후 30분', price: 4500 },
   },
   {
     title: '酔い止め',
     createdDaysAgo: 236,
     currency: 'JPY',
-    values: { remaining: 8, expiry: 310, dosage: '乗車の30分前', price: 748 },
+    values: { remaining: 8, medicineExpiry: 310, dosage: '乗車の30分前', price: 748 },
   },
 ];

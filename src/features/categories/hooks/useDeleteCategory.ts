@@ -39,7 +39,7 @@ export function useDeleteCategory(onViewItems: (categoryId: string) => void) {
         ? t('categories.dialogs.deleteTrashed', { count: usage.trashedItemCount })
         : t('categories.dialogs.deleteEmpty');
     return dialog.confirm({
-      title: t('categories.dialogs.deleteTitle', { name }),
+      title: t('categories.dialogs.deleteCategoryTitle', { name }),
       message: [consequence, ...describeDependents(t, usage)].join('\n'),
       confirmLabel: t('common.delete'),
       isDestructive: true,

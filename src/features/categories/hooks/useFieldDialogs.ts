@@ -47,7 +47,7 @@ export function useFieldDialogs(fieldId: string) {
     const message = describeFieldLoss(t, storedField, await getFieldUsage(fieldId).unwrap());
     if (message === null) return true;
     return dialog.confirm({
-      title: t('categories.dialogs.deleteTitle', { name: label }),
+      title: t('categories.dialogs.deleteFieldTitle', { label }),
       message,
       confirmLabel: t('common.delete'),
       isDestructive: true,

@@ -53,7 +53,7 @@ it('locates a translated field by its key', () => {
   const { fields } = buildTemplateCategory('food', createTranslator('ko'), 0);
 
   expect(fields[listTemplateFieldKeys('food').indexOf('storedIn')]).toMatchObject({
-    label: '보관 장소',
+    label: '보관 방법',
     options: { choices: ['냉장', '냉동', '실온'] },
   });
 });

@@ -133,7 +133,7 @@ export const TEMPLATES: Record<TemplateId, Template> = {
         isRepeatable: true,
       },
       {
-        key: 'expiry',
+        key: 'medicineExpiry',
         type: 'alertDate',
         options: { alertOffsetsDays: [7, 30] },
         isShownOnCard: true,

@@ -45,7 +45,7 @@ export const backup = {
     title: 'Export backup',
     emptyTitle: 'Nothing to back up yet',
     emptyMessage: 'Create a category and add some items first.',
-    createCategory: 'Create a category',
+    createCategory: 'Create category',
     scope: 'What to export',
     allItems: 'All items',
     allItemsHint: 'A full backup',

@@ -141,7 +141,8 @@ export const categories = {
     onSave: 'Once you save the category, this can’t be undone.',
   },
   dialogs: {
-    deleteTitle: 'Delete “{{name}}”?',
+    deleteCategoryTitle: 'Delete “{{name}}”?',
+    deleteFieldTitle: 'Delete “{{label}}”?',
     deleteEmpty: 'It has no items. Its fields will be deleted.',
     deleteTrashed_one: 'Its {{count, number}} item in Trash will be deleted permanently.',
     deleteTrashed_other: 'Its {{count, number}} items in Trash will be deleted permanently.',

@@ -4,7 +4,7 @@ import { csvErrors } from './csvErrors';
 
 export const errors = {
   unexpected: 'An unexpected error occurred. Please try again.',
-  cancelled: 'Cancelled. Nothing was changed.',
+  cancelled: 'Canceled. Nothing was changed.',
   storageFull:
     'There isn’t enough storage, so nothing was changed. Free up some space and try again.',
   newerDatabase: 'Your data was saved by a newer version. Update Keepist to open it.',

@@ -8,7 +8,7 @@ export const tabs = {
   sentence: '{{subject}} {{predicate}}',
   builder: {
     name: 'Name',
-    namePlaceholder: 'For example, Expiring soon',
+    namePlaceholder: 'e.g. Expiring soon',
     matchMode: 'Conditions to match',
     matchModes: { all: 'Match all', any: 'Match any' },
     conditions: 'Conditions',

@@ -42,6 +42,7 @@ export const templates = {
     lentTo: 'Lent to',
     location: 'Location',
     measurementDate: 'Measured on',
+    medicineExpiry: 'Expiry',
     notes: 'Notes',
     onDisplay: 'On display',
     pageCount: 'Pages',

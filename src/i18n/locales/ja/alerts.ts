@@ -17,9 +17,9 @@ export const alerts: Translation<typeof english> = {
   clearDate: '日付をクリア',
   dateChanged: '日付を{{day}}に変更しました',
   dateCleared: '日付をクリアしました',
-  permissionMessage: 'これらの期日をお知らせするには、Keepistの通知を許可してください。',
+  permissionMessage: '期日のお知らせを受け取るには、Keepistの通知を許可してください。',
   allowNotifications: '通知を許可',
-  emptyTitle: '予定されている通知はありません',
+  emptyTitle: '今後の通知はありません',
   emptyMessage: 'アイテムに賞味期限などの通知日を設定すると、ここに表示されます。',
-  openCategories: 'カテゴリを見る',
+  openCategories: 'カテゴリを表示',
 };

@@ -12,7 +12,7 @@ export const backupErrors: Translation<typeof english> = {
   backupInvalidRecords:
     'バックアップに無効なデータや矛盾するデータがあるため、何も変更していません。別のバックアップをお試しください。',
   backupUnsafeEntry:
-    'バックアップの外に書き込もうとするファイルのため、開きませんでした。別のバックアップをお試しください。',
+    '安全でないパスが含まれているため、ファイルを開きませんでした。別のバックアップをお試しください。',
   backupDataTooLarge:
     '1つのバックアップに入るデータは、写真を除いて{{max, number}}GBまでです。カテゴリを分けて書き出してください。',
   backupRecordTooLarge:

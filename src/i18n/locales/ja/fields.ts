@@ -20,9 +20,9 @@ export const fields: Translation<typeof english> = {
   addTag: 'タグ「{{tag}}」を追加',
   searchTag: '「{{tag}}」を検索',
   alert: {
-    remindBefore: '事前に通知（{{time}}）',
+    remindBefore: '{{time}}に通知',
     onTheDay: '当日',
-    daysShort: '{{days, number}}日',
+    daysShort: '{{days, number}}日前',
     daysBefore_other: '{{days}}日前',
     noReminder: '通知なし',
     allPast: '選択した日時はすべて過ぎているため、通知は届きません。',

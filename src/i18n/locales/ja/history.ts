@@ -12,7 +12,7 @@ export const history: Translation<typeof english> = {
     decrease: '{{difference}}減少',
     initialValues: '初期値',
     initialValuesFooter: 'アイテムに保存された値で、記録の件数には含まれません。',
-    emptyTitle: 'まだ記録がありません',
+    emptyTitle: '記録はまだありません',
     emptyMessage: '購入、使用、測定のたびに記録すると、変化がひと目でわかります。',
     added: '記録を追加しました',
     saved: '記録を保存しました',
@@ -27,7 +27,7 @@ export const history: Translation<typeof english> = {
     usePreviousNamed: '{{label}}に前回の値を使う：{{value}}',
     alertDates: '通知日を更新',
     alertDatesFooter:
-      '期限が新しくなったら、ここで日付を変更できます。アイテムの通知にも反映されます。',
+      '期限が変わったら、ここで日付を変更できます。アイテムの通知にも反映されます。',
     delete: '記録を削除',
   },
   changes: {
@@ -40,8 +40,11 @@ export const history: Translation<typeof english> = {
     after: '変更後',
     restore: 'この値を復元',
     restored: '「{{label}}」の値を復元しました',
+    entryField: '{{label}}（{{day}}の記録）',
+    entryDate: '記録の日付',
+    entryDeleted: 'この記録は削除されています。',
     notRestorable: 'フィールドの現在の設定に合わないため、この値は復元できません。',
-    emptyTitle: 'まだ変更はありません',
+    emptyTitle: '変更履歴はまだありません',
     emptyMessage: 'アイテムを編集すると、変更前と変更後の値がここに表示されます。',
   },
   photos: {

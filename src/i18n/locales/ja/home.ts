@@ -14,11 +14,11 @@ export const home: Translation<typeof english> = {
   noItems: {
     title: 'アイテムはまだありません',
     message: '追加したアイテムはすべてここに表示されます。',
-    categoryMessage: 'このカテゴリに追加したアイテムがここに表示されます。',
-    action: 'アイテムを作成',
+    categoryMessage: 'このカテゴリに最初のアイテムを追加しましょう。',
+    action: 'アイテムを追加する',
   },
   noMatches: {
-    title: '該当するアイテムなし',
+    title: 'アイテムはありません',
     message: 'タブの条件に一致するアイテムがここに表示されます。',
   },
   sort: {
@@ -27,7 +27,7 @@ export const home: Translation<typeof english> = {
     order: '順序',
     current: '並べ替え：{{description}}',
     keys: { updatedAt: '更新日', createdAt: '追加日', title: 'タイトル', alertDate: '通知日' },
-    recent: { updatedAt: '更新が新しい順', createdAt: '追加が新しい順' },
+    recent: { updatedAt: '更新日が新しい順', createdAt: '追加日が新しい順' },
     directions: {
       text: { asc: '昇順', desc: '降順' },
       number: { asc: '小さい順', desc: '大きい順' },

@@ -9,7 +9,7 @@ export const items: Translation<typeof english> = {
     category: 'カテゴリ',
     chooseCategory: 'カテゴリを選択',
     createCategory: 'カテゴリを作成',
-    noCategoriesTitle: 'まずカテゴリを作りましょう',
+    noCategoriesTitle: 'カテゴリを作成しましょう',
     noCategoriesMessage: 'アイテムのフィールドはカテゴリで決まります。',
     titlePlaceholder: 'アイテム名を入力',
     initialLabel: '{{label}} · 初期値',

@@ -13,7 +13,7 @@ export const move: Translation<typeof english> = {
   createCategory: 'カテゴリを作成',
   noTargetTitle: 'ほかのカテゴリがありません',
   noTargetMessage: '移動先のカテゴリを作成してください。',
-  source_other: '{{name}}から · {{count, number}}件',
+  source_other: '{{name}}のアイテム{{count, number}}件',
   trashed_other: 'ゴミ箱にある{{count, number}}件は、移動後もゴミ箱に残ります。',
   valueCount_other: '値{{count, number}}件',
   changeCount_other: '変更履歴{{count, number}}件',
@@ -24,20 +24,20 @@ export const move: Translation<typeof english> = {
   badges: { newField: '新規追加', drop: '削除' },
   destination: {
     section: '{{name}}のフィールド',
-    newField: '新しいフィールドを追加',
+    newField: '新規フィールドとして追加',
     drop: '移動せずに削除',
     dropHint: '{{content}}を完全に削除します',
   },
   notes: {
-    renamed: '「{{label}}」として追加',
-    addedChoices_other: '選択肢を{{count, number}}個追加',
+    renamed: '「{{label}}」として追加します',
+    addedChoices_other: '選択肢を{{count, number}}個追加します',
     photoLimit: '上限が{{max, number}}枚になります',
     repeatable: '繰り返しの対象になります',
   },
   conflicts: {
     unit: '数値は換算されません（{{from}} → {{to}}）',
-    entersTotals: 'この金額が合計に含まれるようになります',
-    leavesTotals: 'この金額が合計に含まれなくなります',
+    entersTotals: '合計金額の対象になります',
+    leavesTotals: '合計金額の対象外になります',
     currentValue: '以前の繰り返し記録が現在の値になることがあります',
   },
   effects: {
@@ -56,7 +56,7 @@ export const move: Translation<typeof english> = {
   fieldLimit: {
     title: '新しいフィールドが多すぎます',
     message_other:
-      'フィールドは1つのカテゴリに{{max, number}}個までです。あと{{count, number}}個を既存のフィールドに移すか、削除してください。',
+      'フィールドは1つのカテゴリにつき{{max, number}}個までです。あと{{count, number}}個を既存のフィールドに移すか、「移動せずに削除」を選んでください。',
   },
   confirm: {
     title_other: '{{count, number}}件を「{{name}}」に移動しますか？',

@@ -8,9 +8,9 @@ export const selection: Translation<typeof english> = {
   move: '移動',
   addTag: 'タグを追加',
   tagsFooter_other: '{{count, number}}件のアイテムに追加します。既存のタグはそのまま残ります。',
-  addField: 'タグフィールドを作成',
+  addField: 'タグフィールドを追加',
   addFieldFooter: 'タグを付けるには、カテゴリにタグフィールドが必要です。',
   skippedFooter_other: 'タグフィールドのない{{count, number}}件はスキップされます。',
-  addingTags: 'タグを追加しています…',
+  addingTags: 'タグを追加中…',
   tagged_other: '{{count, number}}件にタグを追加しました',
 };

@@ -3,7 +3,7 @@ import type { settings as english } from '../en/settings';
 
 export const settings: Translation<typeof english> = {
   csv: 'CSVの読み込み・書き出し',
-  preferences: '環境設定',
+  preferences: '一般',
   language: '言語',
   systemLanguage: 'システム',
   appearance: '外観',
@@ -12,7 +12,7 @@ export const settings: Translation<typeof english> = {
     light: 'ライト',
     dark: 'ダーク',
   },
-  defaultCurrency: '既定の通貨',
+  defaultCurrency: 'デフォルト通貨',
   alertTime: '通知時刻',
   retention: {
     title: 'ゴミ箱の保存期間',
@@ -22,14 +22,14 @@ export const settings: Translation<typeof english> = {
       '次回Keepistを起動したときに、ゴミ箱の{{count, number}}件が完全に削除されます。',
     confirm: '短縮する',
   },
-  diagnostics: '診断',
+  diagnostics: '診断データ',
   diagnosticsNote: '何も送信されません。アイテムはこの端末にのみ保存されます。',
   about: {
     title: 'Keepistについて',
     version: 'バージョン {{version}}',
     privacy: 'プライバシー',
     privacyStatement:
-      'Keepistはアカウント不要で通信も行わないため、ご自身で共有しない限り、データはこの端末から出ません。',
+      'Keepistはアカウント不要で、通信も行いません。ご自身で共有しない限り、データはこの端末にのみ保存されます。',
     licenses: 'ライセンス',
     fontLicense: '書体 © 2021 Kil Hyung-jin。SIL Open Font License 1.1。',
     iconLicense: 'アイコン：Pictogrammers。Apache License 2.0。',

@@ -35,14 +35,14 @@ export const statistics: Translation<typeof english> = {
   },
   totals: {
     title: '合計金額',
-    empty: 'この期間の金額はありません',
+    empty: 'この期間の金額データはありません',
     notConverted: '通貨ごとに合計し、換算はしません。',
     breakdown: '内訳',
     byCategory: 'カテゴリ・フィールド別',
     itemCount_other: 'アイテム{{count, number}}件',
     entryCount_other: '繰り返し記録{{count, number}}件',
     rules:
-      'アイテムはカテゴリで統計用に指定した日付（ない場合は追加した日）で、繰り返し記録はそれぞれの日付で集計されます。',
+      'アイテムはカテゴリの「統計の基準日」（ない場合は追加した日）で、繰り返し記録はそれぞれの日付で集計されます。',
   },
   trend: {
     title: '推移',
@@ -51,7 +51,7 @@ export const statistics: Translation<typeof english> = {
     allItems: 'すべて',
     latest: '最新',
     change: '変化',
-    empty: 'この期間の値はありません',
+    empty: 'この期間のデータはありません',
     noFields: 'カテゴリに数値か金額のフィールドを追加すると、その変化を確認できます。',
     sources: {
       items: 'アイテムの値に基づきます。値が複数ある日は平均を表示します。',
@@ -62,7 +62,7 @@ export const statistics: Translation<typeof english> = {
     title: 'マイ統計',
     description: 'タグ別の支出や週ごとの平均体重など、好きな切り口でグラフを作成できます。',
     create: '統計を作成',
-    new: '新しい統計',
+    new: '新規統計',
     edit: '統計を編集',
     delete: '統計を削除',
     options: '{{name}}のオプション',
@@ -72,7 +72,7 @@ export const statistics: Translation<typeof english> = {
   },
   builder: {
     name: '名前',
-    namePlaceholder: '例：月ごとの支出',
+    namePlaceholder: '例：月別の支出',
     category: 'カテゴリ',
     field: 'フィールド',
     numericFields: '金額と数値',

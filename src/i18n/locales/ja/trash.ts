@@ -15,7 +15,7 @@ export const trash: Translation<typeof english> = {
   deleteTitle: '完全に削除しますか？',
   emptyTrashTitle: 'ゴミ箱を空にしますか？',
   deleteMessage_other:
-    '{{count, number}}件のアイテムを写真や履歴とともに完全に削除します。この操作は取り消せません。',
+    '{{count, number}}件のアイテムを写真や履歴とともに完全に削除します。この操作は元に戻せません。',
   deleting: '削除しています…',
   restoring: '復元しています…',
   moved_other: '{{count, number}}件をゴミ箱に移動しました',

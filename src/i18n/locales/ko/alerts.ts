@@ -17,7 +17,7 @@ export const alerts: Translation<typeof english> = {
   clearDate: '날짜 지우기',
   dateChanged: '날짜를 {{day}}로 바꿨어요',
   dateCleared: '날짜를 지웠어요',
-  permissionMessage: '이 날짜들의 알림을 받으려면 Keepist 알림을 허용해 주세요.',
+  permissionMessage: '날짜에 맞춰 알려 드릴 수 있도록 Keepist 알림을 허용해 주세요.',
   allowNotifications: '알림 허용',
   emptyTitle: '예정된 알림이 없어요',
   emptyMessage: '항목에 소비기한 같은 알림 날짜를 입력하면 여기에 표시돼요.',

@@ -3,24 +3,24 @@ import type { backupErrors as english } from '../en/backupErrors';
 
 export const backupErrors: Translation<typeof english> = {
   backupWrongPassword: '비밀번호가 올바르지 않아요',
-  backupNewerFormat: '더 새로운 버전에서 만든 백업이에요. Keepist를 업데이트하면 복원할 수 있어요.',
+  backupNewerFormat: '상위 버전에서 만든 백업이에요. Keepist를 업데이트하면 복원할 수 있어요.',
   backupNotRecognized: 'Keepist 백업 파일이 아니에요. 이름이 .ist로 끝나는 파일을 선택해 주세요.',
   backupDamaged:
-    '백업이 불완전하거나 변경되어 있어서 복원하지 않았어요. 파일을 다시 복사하거나 내려받아 보세요. 다른 백업을 사용해도 돼요.',
+    '백업이 손상되거나 변경돼서 복원하지 않았어요. 파일을 다시 복사하거나 내려받아 보세요. 다른 백업을 사용해도 돼요.',
   backupInvalidRecords:
-    '백업에 잘못되었거나 서로 맞지 않는 데이터가 있어서 아무것도 변경하지 않았어요. 다른 백업을 사용해 주세요.',
+    '백업에 잘못되거나 서로 맞지 않는 데이터가 있어서 복원하지 않았어요. 다른 백업을 사용해 주세요.',
   backupUnsafeEntry:
-    '백업 바깥에 파일을 쓰려는 내용이 있어서 열지 않았어요. 다른 백업을 사용해 주세요.',
+    '안전하지 않은 경로가 들어 있는 파일이라 열지 않았어요. 다른 백업을 사용해 주세요.',
   backupDataTooLarge:
     '백업 하나에는 사진을 제외한 데이터를 {{max, number}}GB까지 담을 수 있어요. 카테고리를 나눠서 내보내 주세요.',
   backupRecordTooLarge:
-    '백업에 한도인 {{max, number}}MB를 넘는 데이터가 있어서 아무것도 변경하지 않았어요.',
+    '백업 한도인 {{max, number}}MB를 넘는 데이터가 있어서 아무것도 변경하지 않았어요.',
   backupPhotoTooLarge:
     '백업 한도인 {{max, number}}MB를 넘는 사진이 있어서 아무것도 변경하지 않았어요.',
   backupTooManyEntries:
     '백업 하나에는 파일을 {{max, number}}개까지 담을 수 있어요. 카테고리를 나눠서 내보내 주세요.',
   backupItemTooLarge:
-    '‘{{title}}’ 항목과 그 기록이 항목당 백업 한도인 {{max, number}}MB를 넘어요. 기록을 일부 삭제하거나 이 항목을 빼고 내보내 주세요.',
+    '‘{{title}}’ 항목이 이력을 포함해 항목당 백업 한도인 {{max, number}}MB를 넘어요. 반복 기록을 일부 삭제하거나 이 항목을 빼고 내보내 주세요.',
   backupItemInvalid:
     '‘{{title}}’ 항목에 백업할 수 없는 값이 있어요. 항목을 편집해서 저장한 뒤 다시 시도해 주세요.',
   backupTooManyFields:

@@ -4,7 +4,7 @@ import type { categoryIcons as english } from '../en/categoryIcons';
 export const categoryIcons: Translation<typeof english> = {
   sections: {
     general: '일반',
-    shopping: '쇼핑과 돈',
+    shopping: '쇼핑과 금융',
     food: '음식과 음료',
     home: '집과 생활',
     health: '건강',
@@ -12,7 +12,7 @@ export const categoryIcons: Translation<typeof english> = {
     electronics: '전자제품',
     hobbies: '취미',
     travel: '여행과 야외 활동',
-    more: '다른 아이콘',
+    more: '기타 아이콘',
   },
   keywords: {
     archive: '상자, 보관함',
@@ -63,7 +63,7 @@ export const categoryIcons: Translation<typeof english> = {
     paw: '발바닥, 반려동물, 강아지, 고양이',
     sprout: '새싹, 식물, 정원',
     flower: '꽃',
-    pill: '알약, 영양제',
+    pill: '알약, 의약품, 영양제',
     'medical-bag': '구급상자',
     'hospital-building': '병원',
     needle: '주사, 백신',

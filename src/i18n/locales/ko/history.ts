@@ -2,7 +2,7 @@ import type { Translation } from '../../translation';
 import type { history as english } from '../en/history';
 
 export const history: Translation<typeof english> = {
-  title: '히스토리',
+  title: '이력',
   addEntry: '기록 추가',
   entries: {
     title: '반복 기록',
@@ -10,10 +10,10 @@ export const history: Translation<typeof english> = {
     showAll: '기록 모두 보기',
     increase: '{{difference}} 증가',
     decrease: '{{difference}} 감소',
-    initialValues: '처음 값',
+    initialValues: '최초 값',
     initialValuesFooter: '항목에 저장된 값으로, 기록 수에는 포함되지 않아요.',
     emptyTitle: '아직 기록이 없어요',
-    emptyMessage: '구매하거나 사용하거나 측정할 때마다 기록하면 변화를 한눈에 볼 수 있어요.',
+    emptyMessage: '구매, 사용, 측정할 때마다 기록하면 변화를 한눈에 볼 수 있어요.',
     added: '기록을 추가했어요',
     saved: '기록을 저장했어요',
     deleted: '기록을 삭제했어요',
@@ -26,7 +26,7 @@ export const history: Translation<typeof english> = {
     usePrevious: '이전 값 사용: {{value}}',
     usePreviousNamed: '{{label}} 이전 값 사용: {{value}}',
     alertDates: '알림 날짜 변경',
-    alertDatesFooter: '기한이 새로 생겼나요? 여기서 날짜를 바꾸면 항목의 알림도 함께 바뀌어요.',
+    alertDatesFooter: '기한이 달라졌나요? 여기서 날짜를 바꾸면 항목의 알림도 함께 바뀌어요.',
     delete: '기록 삭제',
   },
   changes: {
@@ -39,9 +39,12 @@ export const history: Translation<typeof english> = {
     after: '변경 후',
     restore: '이 값으로 복원',
     restored: '‘{{label}}’ 값을 복원했어요',
+    entryField: '{{label}} ({{day}} 기록)',
+    entryDate: '기록 날짜',
+    entryDeleted: '삭제된 기록이에요.',
     notRestorable: '필드의 현재 설정에 맞지 않아 복원할 수 없는 값이에요.',
     emptyTitle: '아직 변경 내역이 없어요',
-    emptyMessage: '항목을 편집하면 바뀌기 전과 후의 값이 여기에 표시돼요.',
+    emptyMessage: '항목을 편집하면 변경 전후의 값이 여기에 표시돼요.',
   },
   photos: {
     added_other: '사진 {{count, number}}장 추가',

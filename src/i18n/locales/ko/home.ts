@@ -14,11 +14,11 @@ export const home: Translation<typeof english> = {
   noItems: {
     title: '아직 항목이 없어요',
     message: '추가한 항목이 모두 여기에 표시돼요.',
-    categoryMessage: '이 카테고리의 항목이 여기에 표시돼요.',
-    action: '항목 만들기',
+    categoryMessage: '이 카테고리에 첫 항목을 추가해 보세요.',
+    action: '항목 추가하기',
   },
   noMatches: {
-    title: '해당하는 항목이 없어요',
+    title: '조건에 맞는 항목이 없어요',
     message: '탭의 조건에 맞는 항목이 생기면 여기에 표시돼요.',
   },
   sort: {
@@ -38,7 +38,7 @@ export const home: Translation<typeof english> = {
       number: { asc: '낮은 순', desc: '높은 순' },
       day: { asc: '빠른 순', desc: '늦은 순' },
       time: { asc: '오래된 순', desc: '최신순' },
-      choice: { asc: '선택지 순', desc: '선택지 역순' },
+      choice: { asc: '선택지순', desc: '선택지 역순' },
     },
   },
 };

@@ -3,8 +3,8 @@ import type { search as english } from '../en/search';
 
 export const search: Translation<typeof english> = {
   inputLabel: '항목 검색',
-  categoryFilter: '카테고리로 좁히기',
-  recent: '최근 변경한 항목',
+  categoryFilter: '카테고리 필터',
+  recent: '최근 수정한 항목',
   resultCount_other: '결과 {{count, number}}개',
   saveAsTab: '탭으로 저장',
   searchAllCategories: '모든 카테고리에서 검색',

@@ -15,10 +15,10 @@ export const trash: Translation<typeof english> = {
   deleteTitle: '영구 삭제할까요?',
   emptyTrashTitle: '휴지통을 비울까요?',
   deleteMessage_other:
-    '항목 {{count, number}}개가 사진, 기록과 함께 영구 삭제돼요. 되돌릴 수 없어요.',
-  deleting: '삭제하는 중…',
-  restoring: '복원하는 중…',
-  moved_other: '{{count, number}}개를 휴지통으로 옮겼어요',
+    '항목 {{count, number}}개가 사진, 이력과 함께 영구 삭제돼요. 삭제하면 되돌릴 수 없어요.',
+  deleting: '삭제 중…',
+  restoring: '복원 중…',
+  moved_other: '항목 {{count, number}}개를 휴지통으로 옮겼어요',
   restored_other: '항목 {{count, number}}개를 복원했어요',
   deleted_other: '항목 {{count, number}}개를 영구 삭제했어요',
 };

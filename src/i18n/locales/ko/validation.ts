@@ -10,8 +10,7 @@ export const validation: Translation<typeof english> = {
   invalidDate: '올바른 날짜를 입력해 주세요',
   invalidNumber: '숫자를 입력해 주세요',
   invalidCurrency: 'KRW 같은 통화 코드를 사용해 주세요',
-  ambiguousNumber:
-    '두 가지로 읽힐 수 있어요. {{asInteger}} 또는 {{asFraction}} 중 하나로 입력해 주세요',
+  ambiguousNumber: '두 가지로 읽히는 숫자예요. {{asInteger}} 또는 {{asFraction}}처럼 입력해 주세요',
   tooManyDecimals: '소수점 아래 {{max, number}}자리까지 입력할 수 있어요',
   tooManyDigits: '정수 부분은 {{max, number}}자리까지 입력할 수 있어요',
   negativeAmount: '0 이상의 금액을 입력해 주세요',
