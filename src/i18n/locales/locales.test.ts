@@ -1,12 +1,7 @@
+import { flattenStrings } from '../../../test/flattenStrings';
 import { en } from './en';
 import { ja } from './ja';
 import { ko } from './ko';
-
-function flattenStrings(strings, prefix = '') {
-  return Object.entries(strings).flatMap(([key, value]) =>
-    typeof value === 'string' ? [[prefix + key, value]] : flattenStrings(value, `${prefix}${key}.`),
-  );
-}
 
 function getPlaceholdersByKey(strings) {
   const entries = flattenStrings(strings)
