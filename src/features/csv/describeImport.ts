@@ -20,6 +20,7 @@ export function describeIssue(t: TFunction, issue: CellIssue, encoding: Encoding
     case 'required':
     case 'invalidDate':
     case 'invalidNumber':
+    case 'invalidCurrency':
       return t(`csv.issues.${issue.code}`);
     default:
       return translateIssue(t, issue);

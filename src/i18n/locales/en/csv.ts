@@ -108,6 +108,7 @@ export const csv = {
     required: 'Empty, but a value is required',
     invalidDate: 'Not a date',
     invalidNumber: 'Not a number',
+    invalidCurrency: 'Not an amount in a known currency',
     invalidBoolean: 'Neither yes nor no',
     invalidOffsets: 'Alerts can be 0, 1, 3, 7 or 30 days before',
     unexpectedUnit: 'The unit isn’t this field’s unit',

@@ -104,6 +104,7 @@ export const csv: Translation<typeof english> = {
     required: '必須の値が空欄です',
     invalidDate: '日付ではありません',
     invalidNumber: '数値ではありません',
+    invalidCurrency: '金額でないか、通貨が不明です',
     invalidBoolean: '「はい」「いいえ」として読めません',
     invalidOffsets: '通知は0、1、3、7、30日前のみ指定できます',
     unexpectedUnit: 'フィールドの単位と異なります',

@@ -104,6 +104,7 @@ export const csv: Translation<typeof english> = {
     required: '필수 값이 비어 있어요',
     invalidDate: '날짜가 아니에요',
     invalidNumber: '숫자가 아니에요',
+    invalidCurrency: '금액이 아니거나 알 수 없는 통화예요',
     invalidBoolean: '‘예’나 ‘아니요’로 읽을 수 없어요',
     invalidOffsets: '알림은 0, 1, 3, 7, 30일 전만 가능해요',
     unexpectedUnit: '필드의 단위와 달라요',
