@@ -112,6 +112,33 @@ describe('notifications', () => {
   });
 });
 
+describe('a notification press while a sheet is open', () => {
+  async function pressNotificationOverSheet() {
+    const context = await createTestContext();
+    const item = await insertItem(context, await insertCategory(context, 'Food'), {
+      Title: 'Milk',
+    });
+    await renderApp(context);
+    await openTab('Settings');
+    await pressButton(/^Language/);
+    await runAndFlush(() => context.services.notifications.pressNotification(item.id));
+  }
+
+  it('opens nothing behind the sheet', async () => {
+    await pressNotificationOverSheet();
+
+    expect(screen.queryByRole('heading', { name: 'Milk' })).not.toBeOnTheScreen();
+  });
+
+  it('opens the item once the sheet is closed', async () => {
+    await pressNotificationOverSheet();
+
+    await pressButton('Cancel');
+
+    expect(screen.getByRole('heading', { name: 'Milk' })).toBeOnTheScreen();
+  });
+});
+
 describe('Upcoming', () => {
   it('groups dates as overdue, today, next 7 days and later', async () => {
     await renderUpcoming({

@@ -30,6 +30,17 @@ jest.mock('react-native-draggable-flatlist', () =>
   jest.requireActual('react-native-draggable-flatlist/src'),
 );
 
+// The preset's mock never calls onShow, which the app takes for a presentation that iOS refused.
+jest.mock('react-native/Libraries/Modal/Modal', () => {
+  const PresetModal = jest.requireActual('@react-native/jest-preset/jest/mocks/Modal').default;
+  class Modal extends PresetModal {
+    componentDidMount() {
+      this.props.onShow?.();
+    }
+  }
+  return { __esModule: true, default: Modal };
+});
+
 // Testing Library's role queries and matchers recognize only the iOS host component as a switch.
 jest.mock('react-native/Libraries/Components/Switch/AndroidSwitchNativeComponent', () => {
   const { createElement } = jest.requireActual('react');

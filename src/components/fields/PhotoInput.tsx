@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Photo } from '../../domain/photo';
 import type { PhotoSource } from '../../services/photos';
 import { LabeledRow } from '../lists/LabeledRow';
+import { useNavigationLock } from '../overlays/NavigationLock';
 import { type MenuAction, useActionMenu } from '../overlays/useActionMenu';
 import { PhotoViewer } from '../photos/PhotoViewer';
 import type { DraftInputProps } from './inputProps';
@@ -30,6 +31,7 @@ export function PhotoInput({
   const [isImporting, setIsImporting] = useState(false);
   const [viewerIndex, setViewerIndex] = useState<number | null>(null);
   const { photos } = draft;
+  useNavigationLock(isImporting);
 
   async function addPhotos(source: PhotoSource) {
     setIsImporting(true);

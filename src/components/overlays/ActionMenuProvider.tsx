@@ -1,37 +1,46 @@
 import { ActionSheetProvider, type ActionSheetProviderRef } from '@expo/react-native-action-sheet';
 import { type ReactNode, useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
 
+import { limitFontSize } from '../../theme/limitFontSize';
 import type { AppTheme } from '../../theme/themes';
 import { radii, spacing, typography } from '../../theme/tokens';
 import { Icon } from '../primitives/Icon';
 import { ActionMenuContext, type MenuAction, type ShowActionMenu } from './useActionMenu';
 import { useShowError } from './useShowError';
 
+// A second request within this time is a double tap. The menu's callback cannot end the guard,
+// because iOS never calls it for a menu that navigation has dismissed.
+const OPENING_DURATION_MS = 400;
+
 export function ActionMenuProvider({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
   const theme = useTheme();
   const { bottom } = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
   const showError = useShowError();
   const providerRef = useRef<ActionSheetProviderRef>(null);
-  const isOpenRef = useRef(false);
+  const isOpeningRef = useRef(false);
 
   const showActionMenu = useCallback<ShowActionMenu>(
     (actions, title) => {
-      if (isOpenRef.current) return;
-      isOpenRef.current = true;
+      if (isOpeningRef.current) return;
+      isOpeningRef.current = true;
+      setTimeout(() => {
+        isOpeningRef.current = false;
+      }, OPENING_DURATION_MS);
       Keyboard.dismiss();
       providerRef.current?.showActionSheetWithOptions(
         {
           title,
           ...getButtonOptions(actions, t('common.cancel')),
           ...getStyleOptions(theme, bottom),
+          textStyle: getLabelStyle(theme, actions, fontScale),
         },
         async (index = actions.length) => {
-          isOpenRef.current = false;
           try {
             await actions[index]?.onPress();
           } catch (error) {
@@ -40,7 +49,7 @@ export function ActionMenuProvider({ children }: { children: ReactNode }) {
         },
       );
     },
-    [bottom, showError, t, theme],
+    [bottom, fontScale, showError, t, theme],
   );
 
   return (
@@ -66,13 +75,24 @@ function getButtonOptions(actions: readonly MenuAction[], cancelLabel: string) {
   };
 }
 
+function getLabelStyle({ colors }: AppTheme, actions: readonly MenuAction[], fontScale: number) {
+  return {
+    flex: 1,
+    // Halves the library's margin after an icon.
+    marginLeft: actions.some(({ icon }) => icon) ? -spacing.lg : 0,
+    color: colors.text,
+    fontFamily: typography.body.fontFamily,
+    // The library's rows have a fixed height.
+    fontSize: limitFontSize(typography.body.fontSize, fontScale),
+  };
+}
+
 function getStyleOptions({ colors, isDark }: AppTheme, bottomInset: number) {
   return {
     userInterfaceStyle: isDark ? 'dark' : 'light',
     // On Android, only a Modal is drawn above an open Sheet.
     useModal: true,
     destructiveColor: colors.danger,
-    textStyle: { ...typography.body, color: colors.text, flex: 1, marginLeft: -spacing.lg },
     titleTextStyle: { ...typography.header, color: colors.text },
     containerStyle: {
       paddingTop: spacing.sm,

@@ -9,6 +9,7 @@ import {
 } from 'react';
 import { Keyboard } from 'react-native';
 
+import { useNavigationLock } from './NavigationLock';
 import { useKitContext } from './useKitContext';
 
 interface ModalRequest {
@@ -32,6 +33,7 @@ export function ModalQueueProvider({ children }: { children: ReactNode }) {
   const [requests, setRequests] = useState<ModalRequest[]>([]);
   const idsByKeyRef = useRef(new Map<string, number>());
   const nextIdRef = useRef(0);
+  useNavigationLock(requests.length > 0);
 
   const presentModal = useCallback<PresentModal>((key, renderModal) => {
     const idsByKey = idsByKeyRef.current;

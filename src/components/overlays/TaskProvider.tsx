@@ -2,6 +2,7 @@ import { createContext, type ReactNode, useCallback, useEffect, useRef, useState
 
 import { AppError } from '../../domain/errors';
 import type { Progress } from '../../domain/progress';
+import { useNavigationLock } from './NavigationLock';
 import { IsTaskRunningContext, type RunTask, RunTaskContext } from './useTask';
 
 export interface ActiveTask {
@@ -17,6 +18,7 @@ export function TaskProvider({ children }: { children: ReactNode }) {
   const [task, setTask] = useState<ActiveTask | null>(null);
   const [pendingCommit, setPendingCommit] = useState<{ resolve: () => void }>();
   const controllerRef = useRef<AbortController | null>(null);
+  useNavigationLock(task !== null);
 
   useEffect(() => pendingCommit?.resolve(), [pendingCommit]);
 

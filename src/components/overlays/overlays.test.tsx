@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { ActionSheetIOS, Platform } from 'react-native';
 
 import { renderComponent } from '../../../test/renderComponent';
 import { advanceTimers } from '../../../test/timers';
@@ -86,6 +87,8 @@ describe('useDialog', () => {
 });
 
 describe('useActionMenu', () => {
+  const shareAction = { label: 'Share', onPress: jest.fn() };
+
   it('calls the chosen action', async () => {
     const handleDuplicate = jest.fn();
     await openOverlay(useActionMenu, showActionMenu =>
@@ -99,6 +102,34 @@ describe('useActionMenu', () => {
 
     expect(handleDuplicate).toHaveBeenCalledTimes(1);
   });
+
+  it('ignores the second request of a double tap', async () => {
+    await openOverlay(useActionMenu, showActionMenu => {
+      showActionMenu([shareAction]);
+      showActionMenu([{ label: 'Duplicate', onPress: jest.fn() }]);
+    });
+
+    expect(screen.getByText('Share')).toBeOnTheScreen();
+  });
+
+  if (Platform.OS === 'ios') {
+    it('opens after a menu that never called back', async () => {
+      await openOverlay(useActionMenu, showActionMenu => showActionMenu([shareAction]));
+      await chooseMenuOption('Cancel');
+      ActionSheetIOS.showActionSheetWithOptions.mockImplementationOnce(() => undefined);
+      await pressButton('Open');
+
+      await pressButton('Open');
+
+      expect(screen.getByText('Share')).toBeOnTheScreen();
+    });
+  } else {
+    it('keeps the padding before a label without an icon', async () => {
+      await openOverlay(useActionMenu, showActionMenu => showActionMenu([shareAction]));
+
+      expect(screen.getByText('Share')).toHaveStyle({ marginLeft: 0 });
+    });
+  }
 });
 
 describe('useSnackbar', () => {

@@ -3,7 +3,9 @@ import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { Modal, type ModalProps } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { useNavigationLock } from '../overlays/NavigationLock';
 import { OverlayHost } from '../overlays/OverlayHost';
+import { usePresentationRetry } from '../overlays/usePresentationRetry';
 import { useIsTaskRunning } from '../overlays/useTask';
 import type { SheetController } from './useSheet';
 
@@ -20,6 +22,8 @@ interface ModalLayerProps extends Pick<
 /** A native modal with its own gesture root and OverlayHost. */
 export function ModalLayer({ sheet, onRequestClose, children, ...modalProps }: ModalLayerProps) {
   const isTaskRunning = useIsTaskRunning();
+  const { modalKey, handleShow } = usePresentationRetry();
+  useNavigationLock(true);
 
   function handleRequestClose() {
     if (!isTaskRunning) onRequestClose();
@@ -27,10 +31,12 @@ export function ModalLayer({ sheet, onRequestClose, children, ...modalProps }: M
 
   return (
     <Modal
+      key={modalKey}
       visible={sheet.isVisible}
       statusBarTranslucent
       navigationBarTranslucent
       onRequestClose={handleRequestClose}
+      onShow={handleShow}
       {...modalProps}
     >
       <GestureHandlerRootView>

@@ -4,6 +4,7 @@ import { Animated, Keyboard, Modal, Pressable, StyleSheet, useAnimatedValue } fr
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
 
+import { usePresentationRetry } from '../../../components/overlays/usePresentationRetry';
 import { radii, spacing } from '../../../theme/tokens';
 import type { DateTimePickerProps } from '../../components';
 import { SheetHeader } from './SheetHeader';
@@ -28,6 +29,7 @@ export function IosDateTimePicker({
 }: DateTimePickerProps) {
   const { colors, isDark } = useTheme();
   const insets = useSafeAreaInsets();
+  const { modalKey, handleShow } = usePresentationRetry();
   const [selectedValue, setSelectedValue] = useState(value);
   const isClosingRef = useRef(false);
   const progress = useAnimatedValue(0);
@@ -48,7 +50,7 @@ export function IosDateTimePicker({
   const handleConfirm = () => closeSheet(() => onConfirm(selectedValue));
 
   return (
-    <Modal transparent onRequestClose={handleCancel}>
+    <Modal key={modalKey} transparent onRequestClose={handleCancel} onShow={handleShow}>
       <Animated.View style={[styles.backdrop, { opacity: progress }]}>
         <Pressable accessible={false} onPress={handleCancel} style={StyleSheet.absoluteFill} />
       </Animated.View>

@@ -179,6 +179,16 @@ it('shows a dialog that is reopened during the fade-out', () => {
 });
 
 if (Platform.OS === 'ios') {
+  it('presents again after a refused presentation', () => {
+    const presentModal = jest.spyOn(Modal.prototype, 'componentDidMount');
+    presentModal.mockImplementationOnce(() => undefined);
+    openDialog();
+
+    advanceTime(1500);
+
+    expect(presentModal).toHaveBeenCalledTimes(2);
+  });
+
   it('does not call onHidden before the native dismissal', () => {
     openDialog();
 

@@ -4,6 +4,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
 
+import { usePresentationRetry } from '../../../components/overlays/usePresentationRetry';
 import { radii, spacing, typography } from '../../../theme/tokens';
 import type { DialogProps } from '../../components';
 import { DialogButtons } from './DialogButtons';
@@ -38,11 +39,13 @@ export function Dialog({
 }: DialogProps) {
   const { colors } = useTheme();
   const bounds = useDialogBounds();
-  const lifecycleProps = useDialogLifecycle(isVisible, onHidden);
+  const { modalKey, handleShow } = usePresentationRetry();
+  const lifecycleProps = { ...useDialogLifecycle(isVisible, onHidden), onShow: handleShow };
   const surfaceStyle = { backgroundColor: colors.surface };
 
   return (
     <LibraryDialog.Container
+      key={modalKey}
       {...lifecycleProps}
       useNativeDriver
       keyboardVerticalOffset={0}
