@@ -41,6 +41,9 @@ const MODAL_ROUTE_NAMES: (keyof ModalParamList)[] = [
   'CsvExport',
 ];
 
+// From iOS 26 a swipe anywhere goes back, which would interrupt a drag across a chart.
+const EDGE_SWIPE_ROUTE_NAMES: (keyof RootStackParamList)[] = ['ItemDetail', 'ItemEntries'];
+
 export function RootStack({ routes }: { routes: FeatureRoutes }) {
   const renderScreens = (names: StackRouteName[]) =>
     listScreens(routes, names).map(screen => <Stack.Screen key={screen.name} {...screen} />);
@@ -54,7 +57,12 @@ export function RootStack({ routes }: { routes: FeatureRoutes }) {
         {() => <MainTabs routes={routes} />}
       </Stack.Screen>
       {/* With presentation: 'card', iOS would push a screen behind an open modal. */}
-      <Stack.Group screenOptions={{ headerLeft: () => <BackButton /> }}>
+      <Stack.Group
+        screenOptions={({ route }) => ({
+          headerLeft: () => <BackButton />,
+          fullScreenGestureEnabled: EDGE_SWIPE_ROUTE_NAMES.includes(route.name) ? false : undefined,
+        })}
+      >
         {renderScreens(PUSHED_ROUTE_NAMES)}
       </Stack.Group>
       <Stack.Group screenOptions={{ presentation: 'modal', headerLeft: () => <CancelButton /> }}>

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
 import { getTabRootHeaderOptions } from './headerOptions';
@@ -13,13 +14,17 @@ const Stack = createNativeStackNavigator<TabRootParamList>();
 export function TabStack({ name, component }: RegisteredScreen<TabRootName>) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
 
   return (
     <Stack.Navigator screenLayout={renderScreenLayout}>
       <Stack.Screen
         name={name}
         component={component}
-        options={getTabRootHeaderOptions(name, t, colors.background)}
+        options={getTabRootHeaderOptions(name, t, {
+          backgroundColor: colors.background,
+          fontScale,
+        })}
       />
     </Stack.Navigator>
   );

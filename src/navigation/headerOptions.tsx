@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import { Platform } from 'react-native';
 
 import { Text } from '../components/primitives/Text';
+import { limitFontSize } from '../theme/limitFontSize';
 import { typography } from '../theme/tokens';
 import type { TabRootName } from './types';
 
@@ -18,13 +19,18 @@ export const STANDARD_HEADER_OPTIONS: NativeStackNavigationOptions = {
 export function getTabRootHeaderOptions(
   name: TabRootName,
   t: TFunction,
-  backgroundColor: string,
+  { backgroundColor, fontScale }: { backgroundColor: string; fontScale: number },
 ): NativeStackNavigationOptions {
   const title = name === 'Home' ? t('navigation.appName') : t(`navigation.tabs.${name}`);
   const options = { ...STANDARD_HEADER_OPTIONS, title };
 
   if (Platform.OS !== 'ios') {
-    return { ...options, headerTitleAlign: 'left', headerTitleStyle: LARGE_TITLE_STYLE };
+    const fontSize = limitFontSize(largeTitle.fontSize, fontScale);
+    return {
+      ...options,
+      headerTitleAlign: 'left',
+      headerTitleStyle: { ...LARGE_TITLE_STYLE, fontSize },
+    };
   }
   if (name !== 'Home') {
     // This header is transparent by default, so before iOS 26 content shows through it once it has

@@ -11,6 +11,7 @@ import { KeyboardScreen } from '../screens/Screen';
 import { useScrollProps } from '../screens/useScrollProps';
 import { DragHandle } from './DragHandle';
 import { GroupCell, GroupFooter, GroupHeader } from './Group';
+import { useFooterAnchor } from './useFooterAnchor';
 
 // Outside a drag, the distance exceeds the touch slop so that scrolling and swipe back win.
 const IDLE_ACTIVATION_DISTANCE = 24;
@@ -34,7 +35,7 @@ interface ReorderableListProps<Item> {
   /** Page content before and after the group. */
   header?: ReactNode;
   footer?: ReactNode;
-  /** Each change scrolls to the first error in `header`. */
+  /** Makes the list a form. Each change scrolls to the first error in `header`. */
   submitCount?: number;
 }
 
@@ -55,12 +56,18 @@ export function ReorderableList<Item>({
 }: ReorderableListProps<Item>) {
   const { haptics } = useServices();
   const showError = useShowError();
-  const scrollProps = useScrollProps();
+  const isForm = submitCount !== undefined;
+  const scrollProps = useScrollProps({ hasKeyboardInset: isForm });
   const listRef = useRef<FlatList<Item>>(null);
   const [isDragging, setIsDragging] = useState(false);
   // Holds the dropped order until `items` changes, so rows do not jump during an asynchronous save.
   const [optimistic, setOptimistic] = useState<{ source: Item[]; items: Item[] } | null>(null);
   const visibleItems = optimistic?.source === items ? optimistic.items : items;
+  const footerAnchorProps = useFooterAnchor(items.length, scrollToOffset);
+
+  function scrollToOffset(offset: number) {
+    listRef.current?.scrollToOffset({ offset });
+  }
 
   async function moveItem(from: number, to: number) {
     if (from === to) return;
@@ -102,6 +109,7 @@ export function ReorderableList<Item>({
     <KeyboardScreen>
       <DraggableFlatList
         {...scrollProps}
+        {...(isForm && footerAnchorProps)}
         ref={listRef}
         data={visibleItems}
         keyExtractor={getKey}
@@ -117,10 +125,7 @@ export function ReorderableList<Item>({
           void moveItem(from, to);
         }}
         ListHeaderComponent={
-          <ErrorScrollArea
-            submitCount={submitCount}
-            onScrollTo={offset => listRef.current?.scrollToOffset({ offset })}
-          >
+          <ErrorScrollArea submitCount={submitCount} onScrollTo={scrollToOffset}>
             {header}
             {groupHeader ? <GroupHeader>{groupHeader}</GroupHeader> : null}
             {firstRow ? (

@@ -26,7 +26,6 @@ export function FormScreen({ submitCount, children }: FormScreenProps) {
       <KeyboardAwareScrollView
         {...scrollProps}
         ref={scrollRef}
-        automaticallyAdjustKeyboardInsets={false}
         keyboardDismissMode="interactive"
         bottomOffset={KEYBOARD_OFFSET}
       >

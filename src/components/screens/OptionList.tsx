@@ -59,7 +59,7 @@ export function OptionList<Value extends OptionValue>({
   onPress,
 }: OptionListProps<Value>) {
   const { t } = useTranslation();
-  const scrollProps = useScrollProps({ paddingTop: spacing.xs });
+  const scrollProps = useScrollProps({ hasKeyboardInset: true, paddingTop: spacing.xs });
   const [query, setQuery] = useState('');
   const visibleOptions = filterOptions(options, query);
 

@@ -7,7 +7,9 @@ import { type ScrollOptions, useScrollProps } from './useScrollProps';
 
 const FILL_STYLE = { flex: 1 };
 
-export const Screen = styled.View`
+// An iOS large title follows the scroll view in the chain of first subviews. View flattening would
+// end that chain at an empty view, which draws the background and precedes its former children.
+export const Screen = styled.View.attrs({ collapsable: false })`
   flex: 1;
   background-color: ${({ theme }) => theme.colors.background};
 `;
@@ -21,7 +23,7 @@ export function ScrollScreen({ children, ...options }: ScrollOptions & { childre
   );
 }
 
-/** Keeps a list above the keyboard on Android. On iOS, `useScrollProps` does so with insets. */
+/** Keeps a list above the keyboard on Android. On iOS, `hasKeyboardInset` does so. */
 export function KeyboardScreen({ children }: { children: ReactNode }) {
   return (
     <Screen>

@@ -7,11 +7,20 @@ import { useBottomInset } from './useBottomInset';
 export interface ScrollOptions {
   /** Leaves room to scroll the last row clear of the Fab. */
   hasFab?: boolean;
+  /**
+   * Insets the content by the iOS keyboard. React Native then also scrolls the list for keyboards of
+   * other screens, and scrolls its top under a large title, so this is only for modals and sheets.
+   */
+  hasKeyboardInset?: boolean;
   paddingTop?: number;
 }
 
 /** Returns the props for the ScrollView or list that fills a screen. */
-export function useScrollProps({ hasFab = false, paddingTop = spacing.sm }: ScrollOptions = {}) {
+export function useScrollProps({
+  hasFab = false,
+  hasKeyboardInset = false,
+  paddingTop = spacing.sm,
+}: ScrollOptions = {}) {
   const bottomInset = useBottomInset();
   // On iOS, contentInsetAdjustmentBehavior adds the safe area and collapses a large title.
   const paddingBottom =
@@ -20,12 +29,15 @@ export function useScrollProps({ hasFab = false, paddingTop = spacing.sm }: Scro
   return useMemo(
     () =>
       ({
-        automaticallyAdjustKeyboardInsets: true,
+        automaticallyAdjustKeyboardInsets: hasKeyboardInset,
         contentInsetAdjustmentBehavior: 'automatic',
-        keyboardDismissMode: Platform.select({ ios: 'interactive', android: 'on-drag' } as const),
+        keyboardDismissMode: Platform.select({
+          ios: hasKeyboardInset ? 'interactive' : 'on-drag',
+          android: 'on-drag',
+        } as const),
         keyboardShouldPersistTaps: 'handled',
         contentContainerStyle: { paddingTop, paddingBottom },
       }) as const,
-    [paddingTop, paddingBottom],
+    [hasKeyboardInset, paddingTop, paddingBottom],
   );
 }

@@ -12,11 +12,13 @@ import { useReorderCategoriesMutation } from '../api';
 import { useDeleteCategory } from '../hooks/useDeleteCategory';
 
 const ICON_TILE_SIZE = 40;
+// A no-break space reserves the line of the item count.
+const LOADING_SUBTITLE = '\u00a0';
 
 interface CategoryListProps {
   categories: Category[];
-  /** Keyed by category id. */
-  itemCounts: Record<string, number>;
+  /** Keyed by category id. Null while loading. */
+  itemCounts: Record<string, number> | null;
 }
 
 export function CategoryList({ categories, itemCounts }: CategoryListProps) {
@@ -72,7 +74,11 @@ export function CategoryList({ categories, itemCounts }: CategoryListProps) {
             />
           }
           title={category.name}
-          subtitle={t('common.itemCount', { count: itemCounts[category.id] ?? 0 })}
+          subtitle={
+            itemCounts
+              ? t('common.itemCount', { count: itemCounts[category.id] ?? 0 })
+              : LOADING_SUBTITLE
+          }
           control={handle}
           onPress={() => openItems(category.id)}
           onLongPress={() => showCategoryMenu(category)}

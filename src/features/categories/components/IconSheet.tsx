@@ -22,7 +22,7 @@ interface IconSheetProps {
 export function IconSheet({ value, color, onSelect, onClose }: IconSheetProps) {
   const { t } = useTranslation();
   const sheet = useSheet(onClose);
-  const scrollProps = useScrollProps({ paddingTop: 0 });
+  const scrollProps = useScrollProps({ hasKeyboardInset: true, paddingTop: 0 });
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
   const searchIcons = useMemo(() => createIconSearch(t), [t]);

@@ -40,7 +40,8 @@ export function CategoriesScreen({ navigation }: ScreenProps<'Categories'>) {
           <TemplateGrid />
         </ScrollScreen>
       ) : (
-        <QueryContent query={itemCountsQuery}>
+        // The list does not wait for the counts: an iOS large title needs it at the first layout.
+        <QueryContent query={{ ...itemCountsQuery, data: itemCountsQuery.data ?? null }}>
           {itemCounts => <CategoryList categories={categories} itemCounts={itemCounts} />}
         </QueryContent>
       )}
