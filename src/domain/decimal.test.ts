@@ -42,7 +42,7 @@ describe('parseDecimal', () => {
     });
   });
 
-  it.each(['abc', '-', '.', '1e5', '1.2.3', '12,34,5', '1 2', '--1', '0x10'])(
+  it.each(['abc', '-', '.', '1e5', '1.2.3', '12,34,5', '1 2', '--1', '0x10', '10²', '①'])(
     'rejects %j',
     text => {
       expect(parseDecimal(text, NUMBER_SCALE, REGIONS.US).issue).toEqual({ code: 'invalidNumber' });

@@ -27,12 +27,17 @@ const GROUPED_INTEGER = /^[1-9]\d{0,2}([., '’])(?:(?:\d{3}\1)*|(?:\d{2}\1)*)\d
 /** One mark before exactly three digits can be a decimal mark or a grouping separator. */
 const AMBIGUOUS_DECIMAL = /^[+-]?[1-9]\d{0,2}[.,]\d{3}$/;
 
+const FULL_WIDTH_CHARACTERS = /[\uff01-\uff5e]+/g;
+/** U+2212 is the minus sign; a Japanese keyboard's minus key types U+30FC. */
+const LEADING_MINUS = /^[\u2212\u30fc]/;
+
 function normalizeDigits(text: string): string {
-  // U+2212 is the minus sign; a Japanese keyboard's minus key types U+30FC.
+  // NFKC of the whole text would also turn 10² into 102.
   return text
-    .normalize('NFKC')
+    .replace(FULL_WIDTH_CHARACTERS, characters => characters.normalize('NFKC'))
     .trim()
-    .replace(/^[\u2212\u30fc]/, '-');
+    .replace(/\s/g, ' ')
+    .replace(LEADING_MINUS, '-');
 }
 
 /** Parses text whose decimal mark is known. Grouping separators must be correctly spaced. */
