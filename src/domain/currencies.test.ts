@@ -1,4 +1,4 @@
-import { getCurrencyDecimals, isCurrencyCode } from './currencies';
+import { CURRENCY_CODES, getCurrencyDecimals, isCurrencyCode } from './currencies';
 
 it.each([
   ['KRW', true],
@@ -16,4 +16,15 @@ it.each([
   ['ABC', 2],
 ])('gives %s %d decimals', (code, expected) => {
   expect(getCurrencyDecimals(code)).toBe(expected);
+});
+
+it.each(['XXX', 'XTS', 'XBA', 'XAU', 'XDR', 'USN', 'CHE'])(
+  'does not offer %s, in which nobody pays',
+  code => {
+    expect(CURRENCY_CODES).not.toContain(code);
+  },
+);
+
+it.each(['XAF', 'XCD', 'XOF', 'XPF'])('offers %s, which several countries share', code => {
+  expect(CURRENCY_CODES).toContain(code);
 });

@@ -2,7 +2,15 @@ import { data as currencyRecords } from 'currency-codes';
 
 const DEFAULT_DECIMAL_COUNT = 2;
 
-const decimalCountByCode = new Map(currencyRecords.map(({ code, digits }) => [code, digits]));
+/** ISO 4217 also assigns codes to funds, metals, units of account, testing and "no currency". */
+const NON_CURRENCY_CODES = `BOV CHE CHW CLF COU MXV USN UYI UYW
+  XAG XAU XBA XBB XBC XBD XDR XPD XPT XSU XTS XUA XXX`.split(/\s+/);
+
+const decimalCountByCode = new Map(
+  currencyRecords
+    .filter(({ code }) => !NON_CURRENCY_CODES.includes(code))
+    .map(({ code, digits }) => [code, digits]),
+);
 
 /** ISO 4217 codes in alphabetical order. */
 export const CURRENCY_CODES: readonly string[] = [...decimalCountByCode.keys()];
