@@ -72,6 +72,15 @@ it('leaves the same text in another field', async () => {
   expect(await listChoices([jam.id], 'Once opened')).toEqual(['Fridge']);
 });
 
+it('combines a removed choice with the choice that takes its name', async () => {
+  const tofu = await insertItem(context, food, { Title: 'Tofu', Place: 'Fridge' });
+  const beer = await insertItem(context, food, { Title: 'Beer', Place: 'Cooler' });
+
+  await saveRenames(FRIDGE_TO_COOLER);
+
+  expect(await listChoices([tofu.id, beer.id])).toEqual(['Cooler', 'Cooler']);
+});
+
 it('swaps two choices in values', async () => {
   const tofu = await insertItem(context, food, { Title: 'Tofu', Place: 'Fridge' });
   const rice = await insertItem(context, food, { Title: 'Rice', Place: 'Pantry' });
