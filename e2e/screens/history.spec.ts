@@ -71,6 +71,14 @@ defineScenes('history entries', { dataset: 'sample' }, async ({ page, t, capture
   await capture('history-entry-list-end');
   await getButton(page, t('common.back')).click();
 
+  await getRadio(page, t('history.changes.title')).click();
+  await scrollToSection(page, t('history.title'), getRow(page, '2,100.00'));
+  await capture('history-entry-change');
+  await getRow(page, '2,100.00').click();
+  await expect(getButton(page, t('history.changes.restore'))).toBeVisible();
+  await capture('history-entry-change-sheet');
+  await getButton(page, t('history.changes.restore')).click();
+
   await getButton(page, t('common.more')).click();
   await getButton(page, t('common.delete')).click();
   await page.getByRole('tab', { name: t('trash.title') }).click();

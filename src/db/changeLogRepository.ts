@@ -12,7 +12,8 @@ export interface ChangeFilter {
 
 export type ChangeCursor = Pick<ValueChange, 'id' | 'changedAt'>;
 
-type ChangeRow = Omit<ValueChange, 'oldValue' | 'newValue'> & {
+type ChangeRow = Omit<ValueChange, 'entry' | 'oldValue' | 'newValue'> & {
+  entry: string | null;
   oldValue: string;
   newValue: string;
 };
@@ -20,13 +21,14 @@ type ChangeRow = Omit<ValueChange, 'oldValue' | 'newValue'> & {
 /** `clauses` starts with WHERE, and can refer to `change_log`, `item` and `field`. */
 async function selectChanges(executor: Executor, clauses: Sql): Promise<ValueChange[]> {
   const rows = await executor.execute<ChangeRow>(
-    sql`SELECT change_log.uuid AS id, item.uuid AS itemId, field.uuid AS fieldId,
+    sql`SELECT change_log.uuid AS id, item.uuid AS itemId, field.uuid AS fieldId, entry,
         old_value AS oldValue, new_value AS newValue, changed_at AS changedAt
       FROM change_log JOIN item ON item.id = item_id JOIN field ON field.id = field_id
       ${clauses}`,
   );
   return rows.map(row => ({
     ...row,
+    entry: row.entry === null ? undefined : JSON.parse(row.entry),
     oldValue: JSON.parse(row.oldValue),
     newValue: JSON.parse(row.newValue),
   }));
@@ -86,11 +88,12 @@ export async function insertChanges(
   );
   await insertRows(transaction, {
     table: 'change_log',
-    columns: ['uuid', 'item_id', 'field_id', 'old_value', 'new_value', 'changed_at'],
+    columns: ['uuid', 'item_id', 'field_id', 'entry', 'old_value', 'new_value', 'changed_at'],
     rows: changes.map(change => [
       change.id,
       getRowId(change.itemId),
       getRowId(change.fieldId),
+      change.entry ? JSON.stringify(change.entry) : null,
       JSON.stringify(change.oldValue),
       JSON.stringify(change.newValue),
       change.changedAt,

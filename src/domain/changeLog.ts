@@ -1,9 +1,13 @@
 import { areValuesEqual, type FieldValue, type FieldValues } from './fieldValue';
 import { createId } from './id';
-import type { Item, ValueChange } from './item';
+import type { Item, RepeatEntry, ValueChange } from './item';
 
 /** Returns one change for each field whose value in `newValues` differs from the item's. */
-export function listValueChanges(item: Item, newValues: FieldValues, now: number): ValueChange[] {
+export function listValueChanges(
+  item: Pick<Item, 'id' | 'values'>,
+  newValues: FieldValues,
+  now: number,
+): ValueChange[] {
   return Object.keys({ ...item.values, ...newValues })
     .filter(fieldId => !areValuesEqual(item.values[fieldId], newValues[fieldId]))
     .map(fieldId => ({
@@ -16,12 +20,25 @@ export function listValueChanges(item: Item, newValues: FieldValues, now: number
     }));
 }
 
+/** Returns one change for each field whose value in `oldValues` differs from the entry's. */
+export function listEntryChanges(
+  oldValues: FieldValues,
+  { id, itemId, day, values }: RepeatEntry,
+  now: number,
+): ValueChange[] {
+  const changes = listValueChanges({ id: itemId, values: oldValues }, values, now);
+  return changes.map(change => ({ ...change, entry: { id, day } }));
+}
+
 function listPhotoIds(value: FieldValue | null): string[] {
   return value?.type === 'photo' ? value.photos.map(photo => photo.id) : [];
 }
 
 /** Both lists are empty if the photos were only reordered, or if the field has another type. */
-export function diffPhotos(change: ValueChange): { addedIds: string[]; removedIds: string[] } {
+export function diffPhotos(change: Pick<ValueChange, 'oldValue' | 'newValue'>): {
+  addedIds: string[];
+  removedIds: string[];
+} {
   const oldIds = listPhotoIds(change.oldValue);
   const newIds = listPhotoIds(change.newValue);
   return {

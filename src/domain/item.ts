@@ -33,6 +33,8 @@ export interface RepeatEntry {
 export interface ValueChange {
   id: string;
   itemId: string;
+  /** Absent if one of the item's own values changed. The entry can have been deleted since. */
+  entry?: Pick<RepeatEntry, 'id' | 'day'>;
   fieldId: string;
   oldValue: FieldValue | null;
   newValue: FieldValue | null;

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { getItem } from '../../src/db/items/readItems';
+import { getItem, listItemRecords } from '../../src/db/items/readItems';
 import type { Field } from '../../src/domain/field';
 import { setItemValue } from '../../src/features/items/operations/setItemValue';
 import {
@@ -102,4 +102,52 @@ it('does not offer to restore a value of a trashed item', async () => {
 
   expect(screen.getByText('Before')).toBeOnTheScreen();
   expect(screen.queryByText('Restore this value')).toBeNull();
+});
+
+describe('an edited entry', () => {
+  async function renderEditedEntry() {
+    const entries = [{ day: '2027-01-05', values: { Price: 21 }, note: 'Sale' }];
+    const fields = [{ ...price, isRepeatable: true }];
+    const { database, item } = await renderItemDetail(fields, { Price: 16 }, { entries });
+    await pressButton(/^Jan 5, 2027/);
+    await typeText('Price', '12');
+    await typeText('Note', 'Typo');
+    await pressButton('Save');
+    return { readRecord: async () => (await listItemRecords(database, [item.id]))[0] };
+  }
+
+  it('gets its value and note back with Undo', async () => {
+    const { readRecord } = await renderEditedEntry();
+
+    await pressButton('Undo');
+
+    expect((await readRecord()).entries).toMatchObject([
+      { values: { [price.id]: buildAmount(21) }, note: 'Sale' },
+    ]);
+  });
+
+  it('gets its old value back from the change log, while the item keeps its own', async () => {
+    const { readRecord } = await renderEditedEntry();
+    await pressButton('Changes');
+    await pressButton(/^Price \(Jan 5, 2027 entry\), From/);
+
+    await pressButton('Restore this value');
+
+    expect(await readRecord()).toMatchObject({
+      values: { [price.id]: buildAmount(16) },
+      entries: [{ values: { [price.id]: buildAmount(21) } }],
+    });
+  });
+
+  it('has no value to restore once it is deleted', async () => {
+    await renderEditedEntry();
+    await pressButton(/^Jan 5, 2027/);
+    await pressButton('Delete entry');
+    await pressButton('Changes');
+
+    await pressButton(/^Price \(Jan 5, 2027 entry\), From/);
+
+    expect(screen.getByText('This entry has been deleted.')).toBeOnTheScreen();
+    expect(screen.queryByText('Restore this value')).toBeNull();
+  });
 });

@@ -67,6 +67,7 @@ export const ITEM_SCHEMA = [
   `CREATE INDEX repeat_entry_value_by_item ON repeat_entry_value
     (item_id, field_id, day, created_at, entry_id, value_currency, value_number)`,
 
+  // entry is JSON with the id and day of the edited entry, which the row outlives.
   `CREATE TABLE change_log (
     id INTEGER PRIMARY KEY,
     uuid TEXT NOT NULL UNIQUE,
@@ -74,7 +75,8 @@ export const ITEM_SCHEMA = [
     field_id INTEGER NOT NULL REFERENCES field ON DELETE CASCADE,
     changed_at INTEGER NOT NULL,
     old_value TEXT NOT NULL,
-    new_value TEXT NOT NULL
+    new_value TEXT NOT NULL,
+    entry TEXT
   ) STRICT`,
   `CREATE INDEX change_log_by_item ON change_log (item_id, changed_at)`,
 ];

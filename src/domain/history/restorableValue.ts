@@ -1,4 +1,5 @@
 import type { Category } from '../category';
+import { AppError } from '../errors';
 import type { Field } from '../field';
 import type { FieldValue } from '../fieldValue';
 import { validateItemValue } from '../validateValue';
@@ -17,4 +18,15 @@ export function isRestorableValue(
     (value === null || value.type === field.type) &&
     validateItemValue(category, field, value) === null
   );
+}
+
+export function assertRestorableValue(
+  category: Category,
+  fieldId: string,
+  value: RestorableValue,
+): void {
+  const field = category.fields.find(({ id }) => id === fieldId);
+  if (field && !isRestorableValue(category, field, value)) {
+    throw new AppError('invalidValue', { label: field.label });
+  }
 }

@@ -14,6 +14,7 @@ import { getHistorySummary, RECENT_ROW_COUNT } from './operations/getHistorySumm
 import { getItemTrend } from './operations/getItemTrend';
 import { restoreEntry } from './operations/restoreEntry';
 import { saveEntry } from './operations/saveEntry';
+import { setEntryValue } from './operations/setEntryValue';
 
 const PAGE_SIZE = 50;
 
@@ -55,6 +56,10 @@ const historyApi = baseApi.injectEndpoints({
       providesTags: ['Items'],
     }),
     saveEntry: build.mutation({ queryFn: toQueryFn(saveEntry), invalidatesTags: ['Items'] }),
+    setEntryValue: build.mutation({
+      queryFn: toQueryFn(setEntryValue),
+      invalidatesTags: ['Items'],
+    }),
     deleteEntry: build.mutation({ queryFn: toQueryFn(deleteEntry), invalidatesTags: ['Items'] }),
     restoreEntry: build.mutation({ queryFn: toQueryFn(restoreEntry), invalidatesTags: ['Items'] }),
   }),
@@ -68,6 +73,7 @@ export const {
   useListRecentChangesQuery,
   useListChangesInfiniteQuery,
   useSaveEntryMutation,
+  useSetEntryValueMutation,
   useDeleteEntryMutation,
   useRestoreEntryMutation,
 } = historyApi;

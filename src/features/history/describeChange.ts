@@ -7,6 +7,17 @@ import type { ValueChange } from '../../domain/item';
 import type { Localization } from '../../i18n/createLocalization';
 import { describeAlertOffsets } from '../../i18n/describeAlertOffsets';
 
+/** Names the field, and the entry if the change was to an entry's value. */
+export function describeChangeTarget(
+  { label }: Field,
+  { entry }: ValueChange,
+  { t, formatters }: Pick<Localization, 't' | 'formatters'>,
+): string {
+  return entry
+    ? t('history.changes.entryField', { label, day: formatters.formatDay(entry.day) })
+    : label;
+}
+
 /** Includes an alert date's reminders, since they can be all that a change altered. */
 export function describeLoggedValue(
   field: Field,

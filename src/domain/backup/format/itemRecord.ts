@@ -17,6 +17,7 @@ const entryRecordSchema = z.object({
 
 const changeRecordSchema = z.object({
   id: idSchema,
+  repeatEntry: z.object({ id: idSchema, date: calendarDaySchema }).optional(),
   fieldId: idSchema,
   changedAt: dateTimeSchema,
   oldValue: valueRecordSchema.nullable(),
@@ -47,7 +48,11 @@ export const itemRecordSchema = z
       itemId: record.id,
       day: date,
     })),
-    changes: record.changeLog.map(change => ({ ...change, itemId: record.id })),
+    changes: record.changeLog.map(({ repeatEntry, ...change }) => ({
+      ...change,
+      itemId: record.id,
+      entry: repeatEntry && { id: repeatEntry.id, day: repeatEntry.date },
+    })),
   }));
 
 export function encodeItem(item: ItemRecord): z.input<typeof itemRecordSchema> {
@@ -68,6 +73,7 @@ export function encodeItem(item: ItemRecord): z.input<typeof itemRecordSchema> {
     })),
     changeLog: item.changes.map(change => ({
       id: change.id,
+      repeatEntry: change.entry && { id: change.entry.id, date: change.entry.day },
       fieldId: change.fieldId,
       changedAt: encodeDateTime(change.changedAt),
       oldValue: change.oldValue && encodeValue(change.oldValue),

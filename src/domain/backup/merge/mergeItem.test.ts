@@ -144,7 +144,7 @@ describe('history', () => {
 
     expect(mergeVersions(local, { ...local, entries: [entry] }).item).toMatchObject({
       entries: [entry],
-      changes: [{ oldValue: { scaled: 500 }, newValue: { scaled: 600 } }],
+      changes: [{ entry: { id: entry.id }, oldValue: { scaled: 500 }, newValue: { scaled: 600 } }],
     });
   });
 

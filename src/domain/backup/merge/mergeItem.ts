@@ -1,4 +1,4 @@
-import { listValueChanges } from '../../changeLog';
+import { listEntryChanges, listValueChanges } from '../../changeLog';
 import { getRequired, indexById } from '../../collections';
 import { areValuesEqual, type FieldValues } from '../../fieldValue';
 import type { ItemRecord, RepeatEntry, ValueChange } from '../../item';
@@ -66,25 +66,27 @@ function listMergeChanges(
   localMapper: FieldMapper,
   now: number,
 ): ValueChange[] {
-  const compareValues = (oldValues: FieldValues, newValues: FieldValues) =>
-    listValueChanges({ ...local, values: mapValues(oldValues, localMapper) }, newValues, now);
+  const localItem = { ...local, values: mapValues(local.values, localMapper) };
   const mergedEntries = indexById(merged.entries);
   return [
-    ...compareValues(local.values, merged.values),
-    ...local.entries.flatMap(entry =>
-      compareValues(entry.values, getRequired(mergedEntries, entry.id).values),
+    ...listValueChanges(localItem, merged.values, now),
+    ...local.entries.flatMap(({ id, values }) =>
+      listEntryChanges(mapValues(values, localMapper), getRequired(mergedEntries, id), now),
     ),
   ];
 }
 
 /** Photos are united, never overwritten. The backup's own log can already record an overwrite. */
 function isUnloggedOverwrite(change: ValueChange, incomingChanges: readonly ValueChange[]) {
-  const { fieldId, oldValue } = change;
+  const { entry, fieldId, oldValue } = change;
   return (
     oldValue !== null &&
     oldValue.type !== 'photo' &&
     !incomingChanges.some(
-      other => other.fieldId === fieldId && areValuesEqual(other.oldValue, oldValue),
+      other =>
+        other.entry?.id === entry?.id &&
+        other.fieldId === fieldId &&
+        areValuesEqual(other.oldValue, oldValue),
     )
   );
 }

@@ -8,7 +8,12 @@ import type { Field } from '../../../domain/field';
 import type { ValueChange } from '../../../domain/item';
 import { buildExcerpt } from '../../../domain/snippet';
 import { useFormatters } from '../../../i18n/useFormatters';
-import { describeLoggedValue, describePhotoChange, isPhotoChange } from '../describeChange';
+import {
+  describeChangeTarget,
+  describeLoggedValue,
+  describePhotoChange,
+  isPhotoChange,
+} from '../describeChange';
 
 export interface FieldChange {
   field: Field;
@@ -29,7 +34,8 @@ export function ChangeRow({ category, change, onPress }: ChangeRowProps) {
   if (!field) return null;
 
   const time = formatters.formatDateTime(change.changedAt);
-  const label = `${field.label} · ${time}`;
+  const target = describeChangeTarget(field, change, { t, formatters });
+  const label = `${target} · ${time}`;
   if (isPhotoChange(change)) {
     return <LabeledRow label={label} value={describePhotoChange(t, change)} />;
   }
@@ -40,7 +46,7 @@ export function ChangeRow({ category, change, onPress }: ChangeRowProps) {
   return (
     <LabeledRow
       label={label}
-      accessibilityLabel={[field.label, description, time].join(', ')}
+      accessibilityLabel={[target, description, time].join(', ')}
       trailing={<RowChevron />}
       onPress={() => onPress({ field, change })}
     >

@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionRow } from '../../../components/lists/ActionRow';
@@ -7,10 +8,12 @@ import { ListSummary } from '../../../components/lists/ListSummary';
 import { ScrollScreen } from '../../../components/screens/Screen';
 import { Sheet } from '../../../components/screens/Sheet';
 import { useSheet } from '../../../components/screens/useSheet';
+import { hasErrorCode } from '../../../domain/errors';
 import { areValuesEqual, type FieldValue } from '../../../domain/fieldValue';
 import { isRestorableValue } from '../../../domain/history/restorableValue';
 import { useFormatters } from '../../../i18n/useFormatters';
 import type { LoadedItem } from '../../items/components/ItemLoader';
+import { useGetEntryQuery } from '../api';
 import { describeLoggedValue } from '../describeChange';
 import { useRestoreValue } from '../hooks/useRestoreValue';
 import type { FieldChange } from './ChangeRow';
@@ -19,15 +22,22 @@ interface ChangeSheetProps extends LoadedItem, FieldChange {
   onClose: () => void;
 }
 
-/** Shows both values of a change in full, and offers to restore each that the item lacks now. */
+/** Shows both values of a change in full, and offers to restore each that is not stored now. */
 export function ChangeSheet({ item, category, field, change, onClose }: ChangeSheetProps) {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const sheet = useSheet(onClose);
-  const restoreValue = useRestoreValue(item, category);
+  const { data, error } = useGetEntryQuery(change.entry?.id ?? skipToken);
+  // A failed refetch keeps the data of an entry that has been deleted since.
+  const entry = error ? undefined : data;
+  const storedValues = change.entry ? entry?.values : item.values;
+  const restoreValue = useRestoreValue(item, category, entry);
 
   function renderValue(label: string, value: FieldValue | null) {
-    const isOffered = item.deletedAt === null && !areValuesEqual(value, item.values[field.id]);
+    const isOffered =
+      item.deletedAt === null &&
+      storedValues !== undefined &&
+      !areValuesEqual(value, storedValues[field.id]);
     const isRestorable = isRestorableValue(category, field, value);
     return (
       <Group footer={isOffered && !isRestorable ? t('history.changes.notRestorable') : undefined}>
@@ -47,6 +57,18 @@ export function ChangeSheet({ item, category, field, change, onClose }: ChangeSh
     <Sheet sheet={sheet} title={field.label} cancelLabel={t('common.close')}>
       <ScrollScreen>
         <ListSummary text={formatters.formatDateTime(change.changedAt)} />
+        {change.entry && (
+          <Group
+            footer={
+              hasErrorCode(error, 'entryNotFound') ? t('history.changes.entryDeleted') : undefined
+            }
+          >
+            <LabeledRow
+              label={t('history.changes.entryDate')}
+              value={formatters.formatDay((entry ?? change.entry).day)}
+            />
+          </Group>
+        )}
         {renderValue(t('history.changes.before'), change.oldValue)}
         {renderValue(t('history.changes.after'), change.newValue)}
       </ScrollScreen>

@@ -35,10 +35,20 @@ export function EntryForm({ item, category, entry }: EntryFormProps) {
   );
   const editor = useEditor(isDirty);
 
+  function buildUndoAction({ id, itemId, day: oldDay, values, note }: RepeatEntry) {
+    return {
+      label: t('common.undo'),
+      onPress: () => saveEntry({ itemId, entryId: id, day: oldDay, values, note }).unwrap(),
+    };
+  }
+
   async function handleSave(input: SaveEntryInput) {
     if (!entry || isDirty) {
       await saveEntry(input).unwrap();
-      showSnackbar(t(entry ? 'history.entries.saved' : 'history.entries.added'));
+      showSnackbar(
+        t(entry ? 'history.entries.saved' : 'history.entries.added'),
+        entry && buildUndoAction(entry),
+      );
     }
     editor.close();
   }

@@ -82,6 +82,30 @@ it('edits an entry and keeps its creation time', async () => {
   ]);
 });
 
+it('logs the changed value of an edited entry', async () => {
+  const { item, saveValues, readRecord } = await createFixture();
+
+  await saveValues({ Price: 6 }, { entryId: item.entries[0].id });
+
+  expect((await readRecord()).changes).toMatchObject([
+    {
+      entry: { id: item.entries[0].id, day: '2027-01-08' },
+      fieldId: price.id,
+      oldValue: { scaled: 500 },
+      newValue: { scaled: 600 },
+      changedAt: NOW,
+    },
+  ]);
+});
+
+it('logs nothing for the unchanged value of an edited entry', async () => {
+  const { item, saveValues, readRecord } = await createFixture();
+
+  await saveValues({ Price: 5 }, { entryId: item.entries[0].id, note: 'On sale' });
+
+  expect((await readRecord()).changes).toEqual([]);
+});
+
 it('marks the item as updated without changing its own values', async () => {
   const { item, saveValues, readRecord } = await createFixture();
 

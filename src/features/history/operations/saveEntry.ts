@@ -7,6 +7,7 @@ import { createId } from '../../../domain/id';
 import { mergeValueEdits } from '../../../domain/valueEdits';
 import { applyItemEdits } from '../../items/operations/applyItemEdits';
 import type { OperationContext } from '../../operationContext';
+import { applyEntryEdits } from './applyEntryEdits';
 import { markItemUpdated } from './markItemUpdated';
 
 export interface SaveEntryInput extends EntryContent {
@@ -27,11 +28,13 @@ export function saveEntry(
     const item = await getItem(transaction, itemId);
     assertValidEntryValues(await getCategory(transaction, item.categoryId), content.values);
 
-    const baseEntry =
-      entryId === undefined
-        ? { id: createId(), itemId, createdAt: now }
-        : await getEntry(transaction, entryId);
-    await writeEntries(transaction, [{ ...baseEntry, ...content, updatedAt: now }]);
+    if (entryId === undefined) {
+      const entry = { id: createId(), itemId, ...content, createdAt: now, updatedAt: now };
+      await writeEntries(transaction, [entry]);
+    } else {
+      const entry = await getEntry(transaction, entryId);
+      await applyEntryEdits(transaction, [{ entry, content }], now);
+    }
     await markItemUpdated(transaction, item, now);
 
     if (alertDateEdit) {

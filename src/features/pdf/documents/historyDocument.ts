@@ -13,6 +13,7 @@ import { getCurrency, isNumericField } from '../../../domain/statistics/measure'
 import type { Series } from '../../../domain/statistics/series';
 import type { Localization } from '../../../i18n/createLocalization';
 import {
+  describeChangeTarget,
   describeLoggedValue,
   describePhotoChange,
   isPhotoChange,
@@ -129,7 +130,7 @@ function renderInitialValues(
 
 function describeChange(change: ValueChange, field: Field, localization: Localization) {
   const time = localization.formatters.formatDateTime(change.changedAt);
-  const { label } = field;
+  const label = describeChangeTarget(field, change, localization);
   if (isPhotoChange(change)) {
     return { time, label, before: '', after: describePhotoChange(localization.t, change) };
   }

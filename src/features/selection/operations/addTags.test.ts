@@ -117,6 +117,21 @@ describe('with a repeatable tags field', () => {
     expect(await getCurrentTags(context, item)).toEqual(['fresh', 'gift']);
   });
 
+  it('logs the change to the entry', async () => {
+    const { context, item } = await createContextWithItem(
+      [buildRepeatableField()],
+      {},
+      { entries },
+    );
+
+    await addGiftTag(context, [item]);
+
+    const [record] = await listItemRecords(context.database, [item.id]);
+    expect(record.changes).toMatchObject([
+      { entry: { id: item.entries[1].id }, newValue: { tags: ['fresh', 'gift'] } },
+    ]);
+  });
+
   it('leaves earlier entries unchanged', async () => {
     const { context, item } = await createContextWithItem(
       [buildRepeatableField()],

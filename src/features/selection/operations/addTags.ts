@@ -1,6 +1,6 @@
 import { listCategories, writeCategory } from '../../../db/categoryRepository';
 import type { Transaction } from '../../../db/database';
-import { listItemEntries, writeEntries } from '../../../db/entryRepository';
+import { listItemEntries } from '../../../db/entryRepository';
 import { listItemDetails } from '../../../db/items/readItems';
 import { ITEM_BATCH_SIZE, writeItems } from '../../../db/items/writeItems';
 import { countSelectedItemsByCategory } from '../../../db/selectionRepository';
@@ -10,6 +10,7 @@ import type { Field } from '../../../domain/field';
 import { areValuesEqual } from '../../../domain/fieldValue';
 import type { ItemDetail } from '../../../domain/item';
 import { reportProgress, type TaskOptions } from '../../../domain/progress';
+import { applyEntryEdits } from '../../history/operations/applyEntryEdits';
 import { applyItemEdits } from '../../items/operations/applyItemEdits';
 import type { OperationContext } from '../../operationContext';
 
@@ -111,12 +112,9 @@ async function tagSourceEntries(
     const values = addTagsToValues(entry.values, field, tags);
     return areValuesEqual(values[field.id], entry.values[field.id])
       ? []
-      : [{ entry: { ...entry, values, updatedAt: now }, item: { ...item, updatedAt: now } }];
+      : [{ entry, content: { values }, item: { ...item, updatedAt: now } }];
   });
-  await writeEntries(
-    transaction,
-    edits.map(({ entry }) => entry),
-  );
+  await applyEntryEdits(transaction, edits, now);
   await writeItems(
     transaction,
     edits.map(({ item }) => item),

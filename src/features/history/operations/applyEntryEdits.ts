@@ -1,0 +1,32 @@
+import { insertChanges } from '../../../db/changeLogRepository';
+import type { Transaction } from '../../../db/database';
+import { writeEntries } from '../../../db/entryRepository';
+import { listEntryChanges } from '../../../domain/changeLog';
+import type { EntryContent } from '../../../domain/history/entryContent';
+import type { RepeatEntry } from '../../../domain/item';
+
+interface EntryEdit {
+  /** The entry as it is stored. */
+  entry: RepeatEntry;
+  content: Partial<EntryContent>;
+}
+
+/** Writes edits with their change-log rows. Follow it with a write of the entries' items. */
+export async function applyEntryEdits(
+  transaction: Transaction,
+  edits: readonly EntryEdit[],
+  now: number,
+): Promise<void> {
+  const versions = edits.map(({ entry, content }) => ({
+    oldValues: entry.values,
+    newEntry: { ...entry, ...content, updatedAt: now },
+  }));
+  await writeEntries(
+    transaction,
+    versions.map(({ newEntry }) => newEntry),
+  );
+  await insertChanges(
+    transaction,
+    versions.flatMap(({ oldValues, newEntry }) => listEntryChanges(oldValues, newEntry, now)),
+  );
+}
