@@ -6,6 +6,7 @@ import { createEmptyDraft, type FieldDraft, parseDraft, toDraft } from '../../do
 import { type FieldDrafts, isDraftEqualToValue, parseDrafts } from '../../domain/fieldDrafts';
 import { areValuesEqual, type FieldValue, type FieldValues } from '../../domain/fieldValue';
 import type { ValidationIssue } from '../../domain/validation';
+import { applyPhotoChanges } from '../../domain/valueEdits';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useIssueMessage } from '../../i18n/useIssueMessage';
 import { useSettings } from '../../store/useSettings';
@@ -47,29 +48,32 @@ export function useFieldForm({ fields, values, initialDrafts, validate }: FieldF
       shouldFocusError: false,
     });
 
+  function setDraft(fieldId: string, draft: FieldDraft): void {
+    setValue(fieldId, draft, { shouldDirty: true, shouldValidate: true });
+  }
+
   const previousValuesRef = useRef(values);
-  const updateUneditedDrafts = useEffectEvent(() => {
+  const followStoredValues = useEffectEvent(() => {
     for (const field of fields) {
       const previousValue = previousValuesRef.current[field.id];
-      if (
-        !areValuesEqual(previousValue, values[field.id]) &&
-        isDraftEqualToValue(getValues(field.id), previousValue, separators)
-      ) {
+      if (areValuesEqual(previousValue, values[field.id])) continue;
+
+      const draft = getValues(field.id);
+      if (isDraftEqualToValue(draft, previousValue, separators)) {
         resetField(field.id, { defaultValue: createDraft(field) });
+      } else if (draft.type === 'photo') {
+        const photos = applyPhotoChanges(draft.photos, previousValue, values[field.id]);
+        setDraft(field.id, { ...draft, photos });
       }
     }
     previousValuesRef.current = values;
   });
-  useEffect(() => updateUneditedDrafts(), [values]);
+  useEffect(() => followStoredValues(), [values]);
 
   function getErrorMessage(field: Field, draft: FieldDraft): string | undefined {
     const result = parseDraft(draft, separators);
     const issue = result.isValid ? validate?.(field, result.value) : result.issue;
     return issue ? getIssueMessage(issue) : undefined;
-  }
-
-  function setDraft(fieldId: string, draft: FieldDraft): void {
-    setValue(fieldId, draft, { shouldDirty: true, shouldValidate: true });
   }
 
   /** Shows the error of every invalid field, or calls `onValid` with the non-empty values. */
