@@ -76,7 +76,7 @@ function evaluateOperator(condition: FieldCondition, today: string, value: Field
   }
 }
 
-function getCurrentValue(
+export function getCurrentValue(
   category: Category,
   field: Field,
   record: ItemRecord,
