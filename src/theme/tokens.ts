@@ -93,5 +93,8 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
+/** Layouts hold up to this font scale. The accessibility sizes of iOS reach 3.6. */
+export const MAX_FONT_SCALE = 2;
+
 /** The font scale limit inside bars whose height the system fixes. */
 export const BAR_MAX_FONT_SCALE = 1.3;

@@ -23,9 +23,11 @@ export function ListSummary({ text, action }: ListSummaryProps) {
 const Container = styled.View`
   min-height: ${sizes.touchTarget}px;
   flex-direction: row;
+  flex-wrap: wrap;
+  align-content: center;
   align-items: center;
   justify-content: space-between;
-  gap: ${spacing.md}px;
+  column-gap: ${spacing.md}px;
   margin: 0 ${spacing.xxxl}px;
 `;
 

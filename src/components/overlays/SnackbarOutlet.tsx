@@ -1,5 +1,9 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
+import { StyleSheet } from 'react-native';
+import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { radii, sizes, spacing } from '../../theme/tokens';
 import { usePressHandler } from '../primitives/usePressHandler';
@@ -16,37 +20,48 @@ const ACTION_CONTENT_STYLE = { minHeight: sizes.touchTarget };
 /** `clearance` is the height, from the bottom of the host, that the snackbar must leave free. */
 export function SnackbarOutlet({ clearance }: { clearance: number }) {
   const snackbar = useContext(ActiveSnackbarContext);
-  const bottomInset = useBottomInset();
+  return snackbar && <SnackbarView key={snackbar.id} snackbar={snackbar} clearance={clearance} />;
+}
+
+function SnackbarView({ snackbar, clearance }: { snackbar: ActiveSnackbar; clearance: number }) {
+  const { message, action, dismiss } = snackbar;
+  const handleActionPress = usePressHandler(action?.onPress);
+  const bottom = Math.max(clearance, useBottomInset());
+  const keyboardStyle = useKeyboardAvoidingStyle(bottom);
+
   return (
-    snackbar && (
-      <SnackbarView
-        key={snackbar.id}
-        snackbar={snackbar}
-        bottom={Math.max(clearance, bottomInset)}
-      />
-    )
+    <Animated.View style={[styles.layer, keyboardStyle]}>
+      <Snackbar
+        visible
+        duration={Infinity}
+        action={
+          action && {
+            label: action.label,
+            contentStyle: ACTION_CONTENT_STYLE,
+            onPress: handleActionPress,
+          }
+        }
+        onDismiss={dismiss}
+        style={SNACKBAR_STYLE}
+        wrapperStyle={{ bottom, paddingBottom: 0 }}
+      >
+        {message}
+      </Snackbar>
+    </Animated.View>
   );
 }
 
-function SnackbarView({ snackbar, bottom }: { snackbar: ActiveSnackbar; bottom: number }) {
-  const { message, action, dismiss } = snackbar;
-  const handleActionPress = usePressHandler(action?.onPress);
-  return (
-    <Snackbar
-      visible
-      duration={Infinity}
-      action={
-        action && {
-          label: action.label,
-          contentStyle: ACTION_CONTENT_STYLE,
-          onPress: handleActionPress,
-        }
-      }
-      onDismiss={dismiss}
-      style={SNACKBAR_STYLE}
-      wrapperStyle={{ bottom, paddingBottom: 0 }}
-    >
-      {message}
-    </Snackbar>
-  );
+/** Raises a view that is `bottom` points above the bottom of its host clear of the keyboard. */
+function useKeyboardAvoidingStyle(bottom: number) {
+  // The library reports the height as a negative translation.
+  const { height: keyboardTranslation } = useReanimatedKeyboardAnimation();
+  const windowOffset = bottom + (useContext(BottomTabBarHeightContext) ?? 0);
+
+  return useAnimatedStyle(() => ({
+    transform: [{ translateY: Math.min(0, keyboardTranslation.value + windowOffset) }],
+  }));
 }
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+});

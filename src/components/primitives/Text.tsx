@@ -2,7 +2,13 @@ import type { TextProps as NativeTextProps } from 'react-native';
 import { styled } from 'styled-components/native';
 
 import { getToneColor, type Tone } from '../../theme/themes';
-import { fonts, type FontWeight, type TextVariant, typography } from '../../theme/tokens';
+import {
+  fonts,
+  type FontWeight,
+  MAX_FONT_SCALE,
+  type TextVariant,
+  typography,
+} from '../../theme/tokens';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -16,10 +22,13 @@ export function Text({ variant = 'body', tone = 'primary', weight, align, ...pro
   return (
     <StyledText
       lineBreakStrategyIOS="hangul-word"
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       $variant={variant}
       $tone={tone}
       $fontFamily={weight ? fonts[weight] : typography[variant].fontFamily}
       $align={align}
+      // iOS shrinks only the font, so a line that rounding makes too high would never fit.
+      $hasLineHeight={!props.adjustsFontSizeToFit}
       {...props}
     />
   );
@@ -30,10 +39,11 @@ const StyledText = styled.Text<{
   $tone: Tone;
   $fontFamily: string;
   $align: TextProps['align'];
+  $hasLineHeight: boolean;
 }>`
   color: ${({ theme, $tone }) => getToneColor(theme, $tone)};
   font-family: ${({ $fontFamily }) => $fontFamily};
   font-size: ${({ $variant }) => typography[$variant].fontSize}px;
-  line-height: ${({ $variant }) => typography[$variant].lineHeight}px;
+  ${({ $variant, $hasLineHeight }) => $hasLineHeight && `line-height: ${typography[$variant].lineHeight}px;`}
   ${({ $align }) => $align && `text-align: ${$align};`}
 `;

@@ -7,6 +7,7 @@ import { IconTile } from '../../../components/primitives/IconTile';
 import { TextButton } from '../../../components/primitives/TextButton';
 import type { Category } from '../../../domain/category';
 import type { ValidationIssue } from '../../../domain/validation';
+import { BAR_MAX_FONT_SCALE } from '../../../theme/tokens';
 import { ColorSwatches } from './ColorSwatches';
 import { IconSheet } from './IconSheet';
 import { NameField } from './NameField';
@@ -44,6 +45,7 @@ export function AppearanceGroup({
         control={
           <TextButton
             variant="secondary"
+            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
             label={t('categories.editor.changeIcon')}
             onPress={() => setIsIconSheetOpen(true)}
           />

@@ -7,8 +7,10 @@ import { Touchable } from '../../../components/primitives/Touchable';
 import { fixedColors, radii, sizes, spacing, tileColors } from '../../../theme/tokens';
 
 const COLOR_NAMES = Object.keys(tileColors) as (keyof typeof tileColors)[];
-const SWATCH_SIZE = 28;
-const MIN_SINGLE_ROW_WINDOW_WIDTH = 390;
+const SWATCH_SIZE = 32;
+const PADDING = 6;
+const MIN_SINGLE_ROW_WINDOW_WIDTH =
+  COLOR_NAMES.length * sizes.touchTarget + 2 * (spacing.lg + PADDING);
 const WRAPPED_COLUMN_COUNT = 5;
 
 interface ColorSwatchesProps {
@@ -46,7 +48,8 @@ export function ColorSwatches({ value, onChange }: ColorSwatchesProps) {
 const Container = styled.View`
   flex-direction: row;
   flex-wrap: wrap;
-  padding: 6px ${spacing.sm}px;
+  justify-content: center;
+  padding: ${PADDING}px;
 `;
 
 const SwatchButton = styled(Touchable)<{ $isWrapped: boolean }>`

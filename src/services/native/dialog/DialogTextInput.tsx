@@ -3,11 +3,10 @@ import { AccessibilityInfo, StyleSheet, Text, type TextInput } from 'react-nativ
 import LibraryDialog from 'react-native-dialog';
 import { useTheme } from 'styled-components/native';
 
+import { useDelayedFocus } from '../../../components/primitives/useDelayedFocus';
 import { radii, sizes, spacing, typography } from '../../../theme/tokens';
 import type { DialogInput } from '../../components';
 
-// autoFocus opens no keyboard on Android, because the modal's window does not have focus yet.
-const FOCUS_DELAY_MS = 300;
 // Dialog.Input has a fixed height, which clips larger text.
 const MAX_FONT_SCALE = 1.5;
 
@@ -21,11 +20,7 @@ export function DialogTextInput({
 }: DialogInput) {
   const { colors } = useTheme();
   const inputRef = useRef<TextInput>(null);
-
-  useEffect(() => {
-    const timeout = setTimeout(() => inputRef.current?.focus(), FOCUS_DELAY_MS);
-    return () => clearTimeout(timeout);
-  }, []);
+  useDelayedFocus(inputRef);
 
   useEffect(() => {
     if (errorMessage) AccessibilityInfo.announceForAccessibility(errorMessage);
