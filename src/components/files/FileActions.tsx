@@ -5,11 +5,13 @@ import { useServices } from '../../services/ServicesContext';
 import { useSnackbar } from '../overlays/useSnackbar';
 import { Button } from '../primitives/Button';
 import { Inset } from '../primitives/Inset';
+import { useDocumentPicker } from './useDocumentPicker';
 
 /** The Share and "Save to files" buttons of an exported file. */
 export function FileActions({ file, savedMessage }: { file: OutgoingFile; savedMessage: string }) {
   const { t } = useTranslation();
-  const { documentPicker, shareSheet } = useServices();
+  const { shareSheet } = useServices();
+  const documentPicker = useDocumentPicker();
   const showSnackbar = useSnackbar();
 
   async function handleSave() {

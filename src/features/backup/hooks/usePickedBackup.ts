@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useDocumentPicker } from '../../../components/files/useDocumentPicker';
 import { useDialog } from '../../../components/overlays/useDialog';
 import { useTask } from '../../../components/overlays/useTask';
 import type { Encryption } from '../../../domain/backup/format/manifest';
@@ -20,6 +21,7 @@ interface PickState {
 export function usePickedBackup() {
   const { t } = useTranslation();
   const context = useOperationContext();
+  const documentPicker = useDocumentPicker();
   const dialog = useDialog();
   const runTask = useTask();
   const [{ backup, error }, setState] = useState<PickState>({});
@@ -62,7 +64,7 @@ export function usePickedBackup() {
   }
 
   async function pickBackup(): Promise<void> {
-    const document = await context.services.documentPicker.pickDocument();
+    const document = await documentPicker.pickDocument();
     if (!document) return;
     releaseBackup();
     try {

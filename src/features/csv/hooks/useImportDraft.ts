@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useDocumentPicker } from '../../../components/files/useDocumentPicker';
 import { useTask } from '../../../components/overlays/useTask';
 import { DEFAULT_ENCODING } from '../../../domain/csv/file/encodings';
 import type { CsvFormat } from '../../../domain/csv/file/parseTable';
@@ -41,6 +42,7 @@ interface PickState {
 export function useImportDraft() {
   const { t } = useTranslation();
   const context = useOperationContext();
+  const documentPicker = useDocumentPicker();
   const runTask = useTask();
   const [state, setState] = useState<PickState>({});
 
@@ -57,7 +59,7 @@ export function useImportDraft() {
   }
 
   async function pickFile(): Promise<void> {
-    const document = await context.services.documentPicker.pickDocument();
+    const document = await documentPicker.pickDocument();
     if (!document) return;
     setState({});
     try {
