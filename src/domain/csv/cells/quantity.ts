@@ -7,6 +7,8 @@ const MAX_QUANTITY_LENGTH = 160;
 const NEGATIVE_FORMS = /^(?:([^\d(]*)\((.+)\)|[\u2212▲△](.+)|([\d.,]*\d)-)$/;
 const QUANTITY =
   /^([+-]?)([^\d.,+-]*)([+-]?[.,]?\d(?:[\d.,'’ ]*\d)?(?:e[+-]\d{1,2})?) *([^\d\s.,:+-].*)?$/i;
+/** NFKC turns these into plain digits, so that 8½ would be 81 with a unit. m² remains a unit. */
+const DIGIT_LIKE_SYMBOL = /[¼-¾⅐-⅟①-⑳]|(?:^|[^a-zａ-ｚ])[¹²³⁰⁴-⁹]/i;
 const SCIENTIFIC_NOTATION = /^([+-]?\d)(?:[.,](\d+))?e([+-]\d+)$/i;
 
 /** A number with the currency symbol or unit around it. */
@@ -18,7 +20,7 @@ export interface Quantity {
 }
 
 export function splitQuantity(text: string): Quantity | null {
-  if (text.length > MAX_QUANTITY_LENGTH) {
+  if (text.length > MAX_QUANTITY_LENGTH || DIGIT_LIKE_SYMBOL.test(text)) {
     return null;
   }
   const match = QUANTITY.exec(text.normalize('NFKC').replace(NEGATIVE_FORMS, '-$1$2$3$4'));
