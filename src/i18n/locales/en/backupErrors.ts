@@ -17,7 +17,7 @@ export const backupErrors = {
   backupTooManyEntries:
     'One backup can hold up to {{max, number}} files. Export fewer categories at a time.',
   backupItemTooLarge:
-    '“{{title}}” and its history are over the backup limit of {{max, number}} MB for one item. Delete some of its entries, or export without it.',
+    '“{{title}}” and its history are over the backup limit of {{max, number}} MB for one item. Delete some of its entries, or replace it with a duplicate, which has no history.',
   backupItemInvalid:
     '“{{title}}” has a value that can’t be backed up. Edit and save the item, then try again.',
   backupTooManyFields:

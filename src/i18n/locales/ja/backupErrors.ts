@@ -22,7 +22,7 @@ export const backupErrors: Translation<typeof english> = {
   backupTooManyEntries:
     '1つのバックアップに入るファイルは{{max, number}}個までです。カテゴリを分けて書き出してください。',
   backupItemTooLarge:
-    '「{{title}}」とその履歴が、1アイテムあたりの上限{{max, number}}MBを超えています。記録を減らすか、このアイテムを除いて書き出してください。',
+    '「{{title}}」とその履歴が、1アイテムあたりの上限{{max, number}}MBを超えています。記録を減らすか、複製してから元のアイテムを削除してください。複製には履歴が含まれません。',
   backupItemInvalid:
     '「{{title}}」にバックアップできない値があります。アイテムを編集して保存してから、もう一度お試しください。',
   backupTooManyFields:

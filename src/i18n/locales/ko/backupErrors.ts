@@ -20,7 +20,7 @@ export const backupErrors: Translation<typeof english> = {
   backupTooManyEntries:
     '백업 하나에는 파일을 {{max, number}}개까지 담을 수 있어요. 카테고리를 나눠서 내보내 주세요.',
   backupItemTooLarge:
-    '‘{{title}}’ 항목이 이력을 포함해 항목당 백업 한도인 {{max, number}}MB를 넘어요. 반복 기록을 일부 삭제하거나 이 항목을 빼고 내보내 주세요.',
+    '‘{{title}}’ 항목이 이력을 포함해 항목당 백업 한도인 {{max, number}}MB를 넘어요. 반복 기록을 일부 삭제하거나, 항목을 복제한 뒤 원본을 삭제해 주세요. 복제한 항목에는 이력이 없어요.',
   backupItemInvalid:
     '‘{{title}}’ 항목에 백업할 수 없는 값이 있어요. 항목을 편집해서 저장한 뒤 다시 시도해 주세요.',
   backupTooManyFields:
