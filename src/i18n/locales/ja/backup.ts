@@ -8,7 +8,7 @@ export const backup: Translation<typeof english> = {
   passwordProtected: 'パスワードで保護済み',
   password: 'パスワード',
   status: {
-    never: 'フルバックアップは未作成です',
+    never: 'フルバックアップ：未作成',
     neverMessage: '端末の紛失や故障に備えて、今のうちに書き出しましょう。',
     today: 'フルバックアップ：今日',
     daysAgo_other: 'フルバックアップ：{{count, number}}日前',
@@ -19,8 +19,7 @@ export const backup: Translation<typeof english> = {
     exportHint: 'データを1つのファイルに保存',
     restore: 'バックアップから復元',
     restoreHint: '統合するか、すべて置き換え',
-    contents:
-      'フルバックアップには、アイテムとその写真・履歴、カテゴリ、タブ、統計、設定が含まれます。',
+    contents: 'フルバックアップの対象は、アイテム、写真、履歴、カテゴリ、タブ、統計、設定です。',
     cloudTitle: 'クラウドには保存されません',
     cloudMessage:
       'KeepistのデータはiCloudやGoogleのバックアップの対象外です。バックアップファイルはこの端末以外の場所に保管してください。',
@@ -61,7 +60,7 @@ export const backup: Translation<typeof english> = {
     submitCount_other: '{{count, number}}件を書き出す',
     progress: 'バックアップを作成中…',
     readyTitle: 'バックアップを作成しました',
-    readyMessage: 'この端末以外の場所に保管してください。',
+    readyMessage: '紛失や故障に備えて、この端末以外の場所に保管してください。',
     missingPhotos_other: '端末にファイルがない写真{{count, number}}枚は含まれていません。',
     saved: 'バックアップを保存しました',
   },
@@ -82,8 +81,7 @@ export const backup: Translation<typeof english> = {
       '範囲を絞って書き出したファイルのため、一部のアイテムが含まれていない場合があります。',
     mode: '復元方法',
     merge: '統合',
-    mergeHint:
-      '現在のデータにバックアップの内容を追加します。両方にあるアイテムは新しいほうが残ります。',
+    mergeHint: '現在のデータに追加します。両方にあるアイテムは新しいほうが残ります。',
     mergeAction: 'バックアップを統合',
     replace: 'すべて置き換え',
     replaceHint: 'Keepistのデータをすべて削除してから、バックアップを復元します。',

@@ -18,7 +18,7 @@ export const home: Translation<typeof english> = {
     action: '항목 추가하기',
   },
   noMatches: {
-    title: '조건에 맞는 항목이 없어요',
+    title: '해당하는 항목이 없어요',
     message: '탭의 조건에 맞는 항목이 생기면 여기에 표시돼요.',
   },
   sort: {
