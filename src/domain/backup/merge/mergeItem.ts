@@ -1,6 +1,6 @@
 import { listEntryChanges, listValueChanges } from '../../changeLog';
 import { getRequired, indexById } from '../../collections';
-import { areValuesEqual, type FieldValues } from '../../fieldValue';
+import { areValuesEqual } from '../../fieldValue';
 import type { ItemRecord, RepeatEntry, ValueChange } from '../../item';
 import type { CategoryMerge, FieldMapper } from './categoryMerge';
 import { mapValues, type MergeTarget, mergeValues, type NewerSide } from './mergeValues';

@@ -35,7 +35,8 @@ export function ChangeRow({ category, change, onPress }: ChangeRowProps) {
 
   const time = formatters.formatDateTime(change.changedAt);
   const target = describeChangeTarget(field, change, { t, formatters });
-  const label = `${target} · ${time}`;
+  // An entry's date and the time do not fit on one line of a narrow phone.
+  const label = [target, time].join(change.entry ? '\n' : ' · ');
   if (isPhotoChange(change)) {
     return <LabeledRow label={label} value={describePhotoChange(t, change)} />;
   }
