@@ -16,6 +16,8 @@ import {
 } from '../../src/features/backup/operations/exportBackup';
 import { closeBackup, openBackup } from '../../src/features/backup/operations/openBackup';
 import { stagePhotos } from '../../src/features/backup/operations/stagePhotos';
+import type { OperationContext } from '../../src/features/operationContext';
+import type { PickedDocument } from '../../src/services/documents';
 import { insertItemRecords, writePhoto } from '../builders';
 import { createTestContext, type TestContext } from '../createTestContext';
 import { encodeJpeg } from '../fakes/jpeg';
@@ -49,17 +51,13 @@ export async function exportBytes(context: TestContext, request: Partial<ExportR
 }
 
 /** Runs the operations of a restore in the order that its screen does. */
-export async function restoreBytes(
-  context: TestContext,
-  bytes: Uint8Array,
+export async function restoreDocument(
+  context: OperationContext,
+  document: PickedDocument,
   { mode = 'merge', password = '', skipsDamagedPhotos = false, task }: RestoreOptions = {},
 ) {
-  const { crypto, fileSystem } = context.services;
-  const openedBackup = await openBackup(context, {
-    name: 'backup.ist',
-    byteCount: bytes.length,
-    copyTo: path => fileSystem.writeBytes(path, bytes),
-  });
+  const { crypto } = context.services;
+  const openedBackup = await openBackup(context, document);
   try {
     const { encryption } = openedBackup.manifest;
     const key = encryption ? await deriveVerifiedKey(crypto, password, encryption) : null;
@@ -73,6 +71,11 @@ export async function restoreBytes(
   } finally {
     await closeBackup(context, openedBackup);
   }
+}
+
+export function restoreBytes(context: TestContext, bytes: Uint8Array, options?: RestoreOptions) {
+  const copyTo = (path: string) => context.services.fileSystem.writeBytes(path, bytes);
+  return restoreDocument(context, { name: 'backup.ist', byteCount: bytes.length, copyTo }, options);
 }
 
 /** Returns a second device that holds the same data. */
