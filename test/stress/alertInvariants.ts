@@ -7,26 +7,37 @@ import { getSettings } from '../../src/features/settings/operations/getSettings'
 import type { TestContext } from '../createTestContext';
 import { listActiveItems, listIds, type StoredState } from './step';
 
-function listFireTimes(item: ItemRecord, { alertHour, alertMinute }: AlertTime): number[] {
-  return Object.values(item.values)
-    .filter(value => value.type === 'alertDate')
-    .flatMap(value => {
-      const [year, month, day] = value.day.split('-').map(Number);
-      return value.offsetsDays.map(offsetDays =>
-        new Date(year, month - 1, day - offsetDays, alertHour, alertMinute).getTime(),
-      );
-    });
+function listAlerts(state: StoredState, item: ItemRecord, { alertHour, alertMinute }: AlertTime) {
+  const title = getItemTitle(getCategoryById(state.categories, item.categoryId), item);
+  return Object.entries(item.values).flatMap(([fieldId, value]) => {
+    if (value.type !== 'alertDate') return [];
+    const [year, month, day] = value.day.split('-').map(Number);
+    return value.offsetsDays.map(offsetDays => ({
+      key: `${item.id} ${fieldId} ${value.day} ${offsetDays}`,
+      itemId: item.id,
+      title,
+      fireAt: new Date(year, month - 1, day - offsetDays, alertHour, alertMinute).getTime(),
+    }));
+  });
+}
+
+/** A later alert time, or a flight west, can put the time of a fired alert in the future again. */
+async function listFiredKeys({ database }: TestContext): Promise<string[]> {
+  const rows = await database.execute<{ key: string }>(
+    sql`SELECT concat_ws(' ', item.uuid, field.uuid, alert.alert_day, offset_days) AS key
+      FROM alert JOIN item ON item.id = item_id JOIN field ON field.id = field_id
+      WHERE state = 'fired'`,
+  );
+  return rows.map(row => row.key);
 }
 
 export async function assertNearestAlertsPending(context: TestContext, state: StoredState) {
   const { clock, notifications } = context.services;
   const settings = await getSettings(context);
+  const firedKeys = await listFiredKeys(context);
   const futureAlerts = listActiveItems(state)
-    .flatMap(item => {
-      const title = getItemTitle(getCategoryById(state.categories, item.categoryId), item);
-      return listFireTimes(item, settings).map(fireAt => ({ itemId: item.id, title, fireAt }));
-    })
-    .filter(({ fireAt }) => fireAt > clock.now())
+    .flatMap(item => listAlerts(state, item, settings))
+    .filter(({ key, fireAt }) => fireAt > clock.now() && !firedKeys.includes(key))
     .sort((first, second) => first.fireAt - second.fireAt);
 
   // Any of the alerts that tie with the 60th can be pending, so only their times are compared.
