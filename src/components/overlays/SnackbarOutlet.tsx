@@ -1,6 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
-import { StyleSheet } from 'react-native';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -10,6 +9,8 @@ import { usePressHandler } from '../primitives/usePressHandler';
 import { useBottomInset } from '../screens/useBottomInset';
 import { type ActiveSnackbar, ActiveSnackbarContext } from './SnackbarProvider';
 
+const CONTAINER_STYLE = { position: 'absolute', left: 0, right: 0 } as const;
+const WRAPPER_STYLE = { position: 'relative', paddingBottom: 0 } as const;
 const SNACKBAR_STYLE = {
   marginHorizontal: spacing.lg,
   marginBottom: spacing.md,
@@ -30,7 +31,7 @@ function SnackbarView({ snackbar, clearance }: { snackbar: ActiveSnackbar; clear
   const keyboardStyle = useKeyboardAvoidingStyle(bottom);
 
   return (
-    <Animated.View style={[styles.layer, keyboardStyle]}>
+    <Animated.View style={[CONTAINER_STYLE, { bottom }, keyboardStyle]}>
       <Snackbar
         visible
         duration={Infinity}
@@ -43,7 +44,7 @@ function SnackbarView({ snackbar, clearance }: { snackbar: ActiveSnackbar; clear
         }
         onDismiss={dismiss}
         style={SNACKBAR_STYLE}
-        wrapperStyle={{ bottom, paddingBottom: 0 }}
+        wrapperStyle={WRAPPER_STYLE}
       >
         {message}
       </Snackbar>
@@ -61,7 +62,3 @@ function useKeyboardAvoidingStyle(bottom: number) {
     transform: [{ translateY: Math.min(0, keyboardTranslation.value + windowOffset) }],
   }));
 }
-
-const styles = StyleSheet.create({
-  layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
-});
