@@ -28,7 +28,7 @@ it('writes an archive that another reader can extract', async () => {
   await fileSystem.writeBytes(`${directory}/data.json`, strToU8(multiChunkText));
   await fileSystem.writeBytes(`${directory}/photos/1.jpg`, strToU8('pixels'));
 
-  await zip.createArchive(directory, archivePath);
+  await zip.createArchive(directory, archivePath, { isCompressed: true });
 
   const entries = Object.entries(unzipSync(await readFile(archivePath)));
   expect(Object.fromEntries(entries.map(([name, bytes]) => [name, strFromU8(bytes)]))).toEqual({

@@ -1,7 +1,7 @@
 import { Inflate, Zip as ZipWriter, ZipDeflate, ZipPassThrough } from 'fflate';
 
 import type { FileSystem } from '../../src/services/fileSystem';
-import type { Zip } from '../../src/services/zip';
+import type { ArchiveOptions, Zip } from '../../src/services/zip';
 import { type CentralHeader, locateEntryData, readCentralDirectory } from './zipDirectory';
 
 const CHUNK_BYTE_COUNT = 256 * 1024;
@@ -48,7 +48,12 @@ async function listFileNames(fileSystem: FileSystem, directory: string): Promise
   return nameGroups.flat();
 }
 
-async function writeArchive(context: ZipContext, sourceDirectory: string, archivePath: string) {
+async function writeArchive(
+  context: ZipContext,
+  sourceDirectory: string,
+  archivePath: string,
+  { isCompressed }: ArchiveOptions,
+) {
   const { fileSystem } = context;
   if (await fileSystem.exists(archivePath)) {
     throw new Error(`archivePath ${archivePath} already exists`);
@@ -74,9 +79,10 @@ async function writeArchive(context: ZipContext, sourceDirectory: string, archiv
   for (const name of names) {
     const path = `${sourceDirectory}/${name}`;
     const byteCount = await fileSystem.getFileSize(path);
-    const entry = name.endsWith('.jpg')
-      ? new ZipPassThrough(name)
-      : new ZipDeflate(name, { level: 1 });
+    const entry =
+      !isCompressed || name.endsWith('.jpg')
+        ? new ZipPassThrough(name)
+        : new ZipDeflate(name, { level: 1 });
     writer.add(entry);
     await readChunks(context, { path, position: 0, byteCount }, (chunk, isFinal) => {
       entry.push(chunk, isFinal);
@@ -135,9 +141,9 @@ export function createZip(fileSystem: FileSystem): Zip {
   const context: ZipContext = { fileSystem, isCancelled: false };
 
   return {
-    createArchive(sourceDirectory, archivePath) {
+    createArchive(sourceDirectory, archivePath, options) {
       context.isCancelled = false;
-      return writeArchive(context, sourceDirectory, archivePath);
+      return writeArchive(context, sourceDirectory, archivePath, options);
     },
     async listEntries(archivePath) {
       const headers = await readCentralDirectory(fileSystem, archivePath);

@@ -2,7 +2,7 @@ import type { LatestEntryValue } from '../domain/currentValues';
 import { AppError } from '../domain/errors';
 import type { RepeatEntry } from '../domain/item';
 import { type Executor, selectCount, type Transaction } from './database';
-import { insertRows, upsertRows } from './insertRows';
+import { insertSparseRows, upsertRows } from './insertRows';
 import { buildRowIdListSql, buildRowIdSql, loadItemRowIds, selectRowIds } from './rowIds';
 import { buildListSql, type Sql, sql } from './sql';
 import {
@@ -133,7 +133,7 @@ export async function writeEntries(
     sql`DELETE FROM repeat_entry_value
       WHERE entry_id IN ${buildListSql(entryIds.map(getEntryRowId))}`,
   );
-  await insertRows(transaction, {
+  await insertSparseRows(transaction, {
     table: 'repeat_entry_value',
     columns: ['entry_id', 'field_id', 'item_id', 'day', 'created_at', ...VALUE_COLUMNS],
     rows: entries.flatMap(entry =>

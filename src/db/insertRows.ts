@@ -1,4 +1,4 @@
-import { splitIntoBatches } from '../domain/collections';
+import { groupBy, splitIntoBatches } from '../domain/collections';
 import type { SqlValue } from '../services/sqlite';
 import type { Transaction } from './database';
 
@@ -23,6 +23,26 @@ export async function insertRows(
       text: `INSERT INTO ${table} (${columns.join(',')}) VALUES ${placeholders} ${conflictClause}`,
       // concat copies whole rows; flat() tests each value and slows a bulk write.
       parameters: new Array<SqlValue>().concat(...batch),
+    });
+  }
+}
+
+/**
+ * Like `insertRows`, in any order, for rows that are mostly null. Preparing a statement takes time
+ * per parameter, so rows with the same non-null columns are inserted together, without the others.
+ */
+export async function insertSparseRows(
+  transaction: Transaction,
+  { table, columns, rows }: RowSet,
+): Promise<void> {
+  const getColumnMask = (row: SqlValue[]) =>
+    row.reduce<number>((mask, value, index) => (value === null ? mask : mask | (1 << index)), 0);
+
+  for (const [columnMask, group] of groupBy(rows, getColumnMask)) {
+    await insertRows(transaction, {
+      table,
+      columns: columns.filter((_, index) => columnMask & (1 << index)),
+      rows: group.map(row => row.filter(value => value !== null)),
     });
   }
 }

@@ -1,6 +1,7 @@
 import { type Executor, selectIds, type Transaction } from './database';
 import { updateAlertStates } from './items/alertRows';
 import { listItemPhotoIds } from './photoRepository';
+import { buildRowIdListSql } from './rowIds';
 import { buildListSql, sql } from './sql';
 
 export async function markItemsTrashed(
@@ -12,7 +13,7 @@ export async function markItemsTrashed(
     sql`UPDATE item SET deleted_at = ${now}
       WHERE uuid IN ${buildListSql(itemIds)} AND deleted_at IS NULL`,
   );
-  await updateAlertStates(transaction, itemIds, now);
+  await updateAlertStates(transaction, buildRowIdListSql('item', itemIds), now);
 }
 
 /** Neither trashing nor restoring changes `updated_at`, so Undo returns items to their positions. */
@@ -24,7 +25,7 @@ export async function markItemsActive(
   await transaction.execute(
     sql`UPDATE item SET deleted_at = NULL WHERE uuid IN ${buildListSql(itemIds)}`,
   );
-  await updateAlertStates(transaction, itemIds, now);
+  await updateAlertStates(transaction, buildRowIdListSql('item', itemIds), now);
 }
 
 export function listItemIdsDeletedBefore(executor: Executor, cutoff: number): Promise<string[]> {

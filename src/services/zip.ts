@@ -6,10 +6,18 @@ export interface ZipEntry {
   byteCount: number;
 }
 
+export interface ArchiveOptions {
+  isCompressed: boolean;
+}
+
 /** Calls must not overlap. A failed or cancelled call can leave partial output. */
 export interface Zip {
   /** Archives the contents of `sourceDirectory`. `archivePath` must not exist. */
-  createArchive(sourceDirectory: string, archivePath: string): Promise<void>;
+  createArchive(
+    sourceDirectory: string,
+    archivePath: string,
+    options: ArchiveOptions,
+  ): Promise<void>;
   /** Rejects if the file is not a complete zip archive. */
   listEntries(archivePath: string): Promise<ZipEntry[]>;
   /**

@@ -4,8 +4,8 @@ import { createId } from '../../domain/id';
 import type { Item } from '../../domain/item';
 import type { Transaction } from '../database';
 import { insertRows } from '../insertRows';
-import { buildRowIdListSql, type GetRowId } from '../rowIds';
-import { buildListSql, sql } from '../sql';
+import type { GetRowId } from '../rowIds';
+import { buildListSql, type Sql, sql } from '../sql';
 
 function listItemAlerts(item: Item) {
   return Object.entries(item.values).flatMap(([fieldId, value]) =>
@@ -31,10 +31,10 @@ export async function writeAlertRows(
   getRowId: GetRowId,
   now: number,
 ): Promise<void> {
-  const itemIds = items.map(item => item.id);
+  const itemRowIds = items.map(item => getRowId(item.id));
   const today = toCalendarDay(now);
   await transaction.execute(
-    sql`DELETE FROM alert WHERE item_id IN ${buildRowIdListSql('item', itemIds)} AND NOT EXISTS (
+    sql`DELETE FROM alert WHERE item_id IN ${buildListSql(itemRowIds)} AND NOT EXISTS (
       SELECT 1 FROM field_value, json_each(value_list) AS chosen_offset
       WHERE field_value.item_id = alert.item_id AND field_value.field_id = alert.field_id
         AND value_day = alert_day AND chosen_offset.value = offset_days)`,
@@ -58,23 +58,23 @@ export async function writeAlertRows(
     },
     'ON CONFLICT DO NOTHING',
   );
-  await updateAlertStates(transaction, itemIds, now);
+  await updateAlertStates(transaction, buildListSql(itemRowIds), now);
 }
 
 /** Cancels the alerts of trashed items, and reschedules the future alerts of restored items. */
 export async function updateAlertStates(
   transaction: Transaction,
-  itemIds: readonly string[],
+  itemRowIds: Sql,
   now: number,
 ): Promise<void> {
-  const selectItems = sql`SELECT id FROM item WHERE uuid IN ${buildListSql(itemIds)}`;
+  const isTrashed = sql`(SELECT deleted_at IS NOT NULL FROM item WHERE item.id = item_id)`;
   await transaction.execute(
     sql`UPDATE alert SET state = 'cancelled', fire_at = NULL
-      WHERE item_id IN (${selectItems} AND deleted_at IS NOT NULL) AND state = 'scheduled'`,
+      WHERE item_id IN ${itemRowIds} AND state = 'scheduled' AND ${isTrashed}`,
   );
   await transaction.execute(
     sql`UPDATE alert SET state = 'scheduled'
-      WHERE item_id IN (${selectItems} AND deleted_at IS NULL) AND state = 'cancelled'
+      WHERE item_id IN ${itemRowIds} AND state = 'cancelled' AND NOT ${isTrashed}
         AND fire_day >= ${toCalendarDay(now)}`,
   );
 }

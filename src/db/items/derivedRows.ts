@@ -5,7 +5,7 @@ import { getTagKey } from '../../domain/tags';
 import { normalizeSearchText } from '../../domain/text';
 import { getMatchKey, getSortKey, listSearchableTexts } from '../../domain/valueKeys';
 import type { Transaction } from '../database';
-import { insertRows } from '../insertRows';
+import { insertRows, insertSparseRows } from '../insertRows';
 import { computeSignature } from '../lists/textSignature';
 import type { GetRowId } from '../rowIds';
 import { encodeValue, listColumnValues, VALUE_COLUMNS } from '../valueColumns';
@@ -18,8 +18,9 @@ export async function writeDerivedRows(
   categories: readonly Category[],
   getRowId: GetRowId,
 ): Promise<void> {
+  const itemRowIds = items.map(item => getRowId(item.id));
   // A trigger on the item table has already deleted the current_value rows.
-  await deleteChildRows(transaction, ['item_search', 'item_tag'], items);
+  await deleteChildRows(transaction, ['item_search', 'item_tag'], itemRowIds);
   await insertCurrentValueRows(transaction, items, categories, getRowId);
   await insertSearchRows(transaction, items, getRowId);
   await insertTagRows(transaction, items, getRowId);
@@ -32,7 +33,7 @@ function insertCurrentValueRows(
   getRowId: GetRowId,
 ): Promise<void> {
   const fieldsById = indexById(categories.flatMap(category => category.fields));
-  return insertRows(transaction, {
+  return insertSparseRows(transaction, {
     table: 'current_value',
     columns: ['item_id', 'field_id', 'sort_key', 'match_key', ...VALUE_COLUMNS],
     rows: items.flatMap(item =>

@@ -5,7 +5,7 @@ import { getNaturalSortKey } from '../../domain/text';
 import { insertChanges } from '../changeLogRepository';
 import type { Transaction } from '../database';
 import { writeEntries } from '../entryRepository';
-import { insertRows, upsertRows } from '../insertRows';
+import { insertRows, insertSparseRows, upsertRows } from '../insertRows';
 import { type GetRowId, loadItemRowIds, selectRowIds } from '../rowIds';
 import { sql } from '../sql';
 import { encodeValue, listColumnValues, VALUE_COLUMNS } from '../valueColumns';
@@ -27,8 +27,8 @@ export async function writeItems(
   now: number,
 ): Promise<void> {
   const categories = await listItemCategories(transaction, items);
-  await upsertItemRows(transaction, items, categories);
-  await writeItemContents(transaction, items, categories, now);
+  const getRowId = await upsertItemRows(transaction, items, categories);
+  await writeItemContents(transaction, items, categories, getRowId, now);
 }
 
 /** Like `writeItems`, and also replaces each item's entries and change log. */
@@ -38,8 +38,9 @@ export async function writeItemRecords(
   now: number,
 ): Promise<void> {
   const categories = await listItemCategories(transaction, records);
-  await upsertItemRows(transaction, records, categories);
-  await deleteChildRows(transaction, ['repeat_entry', 'change_log'], records);
+  const getRowId = await upsertItemRows(transaction, records, categories);
+  const itemRowIds = records.map(record => getRowId(record.id));
+  await deleteChildRows(transaction, ['repeat_entry', 'change_log'], itemRowIds);
   await writeEntries(
     transaction,
     records.flatMap(record => record.entries),
@@ -48,7 +49,7 @@ export async function writeItemRecords(
     transaction,
     records.flatMap(record => record.changes),
   );
-  await writeItemContents(transaction, records, categories, now);
+  await writeItemContents(transaction, records, categories, getRowId, now);
 }
 
 /** Derives the rows of a category's items again, after a change to its fields. */
@@ -67,8 +68,8 @@ async function upsertItemRows(
   transaction: Transaction,
   items: readonly Item[],
   categories: readonly Category[],
-): Promise<void> {
-  const getRowId = await selectRowIds(transaction, sql`SELECT uuid, id FROM category`);
+): Promise<GetRowId> {
+  const getCategoryRowId = await selectRowIds(transaction, sql`SELECT uuid, id FROM category`);
   await upsertRows(transaction, {
     table: 'item',
     columns: [
@@ -88,7 +89,7 @@ async function upsertItemRows(
       const title = getItemTitle(category, item);
       return [
         item.id,
-        getRowId(item.categoryId),
+        getCategoryRowId(item.categoryId),
         title,
         getNaturalSortKey(title),
         getEarliestAlertDay(item),
@@ -99,6 +100,8 @@ async function upsertItemRows(
       ];
     }),
   });
+  const itemIds = items.map(item => item.id);
+  return loadItemRowIds(transaction, itemIds);
 }
 
 /** A value is decoded by its field's type, so a mismatch would corrupt it. */
@@ -121,13 +124,11 @@ async function writeItemContents(
   transaction: Transaction,
   items: readonly Item[],
   categories: readonly Category[],
+  getRowId: GetRowId,
   now: number,
 ): Promise<void> {
-  const getRowId = await loadItemRowIds(
-    transaction,
-    items.map(item => item.id),
-  );
-  await deleteChildRows(transaction, ['field_value', 'photo'], items);
+  const itemRowIds = items.map(item => getRowId(item.id));
+  await deleteChildRows(transaction, ['field_value', 'photo'], itemRowIds);
   await insertValueRows(transaction, items, categories, getRowId);
   await insertPhotoRows(transaction, items, getRowId);
   const details = await toItemDetails(transaction, items, categories);
@@ -141,7 +142,7 @@ function insertValueRows(
   categories: readonly Category[],
   getRowId: GetRowId,
 ): Promise<void> {
-  return insertRows(transaction, {
+  return insertSparseRows(transaction, {
     table: 'field_value',
     columns: ['item_id', 'field_id', 'day', ...VALUE_COLUMNS],
     rows: items.flatMap(item => {

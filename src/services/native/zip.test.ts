@@ -3,6 +3,7 @@ import * as zipArchive from 'react-native-zip-archive';
 import { zip } from './zip';
 
 jest.mock('react-native-zip-archive', () => ({
+  NO_COMPRESSION: 0,
   BEST_SPEED: 1,
   zip: jest.fn(),
   unzip: jest.fn(),
@@ -12,10 +13,13 @@ jest.mock('react-native-zip-archive', () => ({
 
 beforeEach(() => jest.clearAllMocks());
 
-it('archives a directory at the fastest compression level', async () => {
-  await zip.createArchive('/staging', '/a.ist');
+it.each([
+  [true, 1],
+  [false, 0],
+])('maps isCompressed %s to level %d', async (isCompressed, compressionLevel) => {
+  await zip.createArchive('/staging', '/a.ist', { isCompressed });
 
-  expect(zipArchive.zip).toHaveBeenCalledWith('/staging', '/a.ist', { compressionLevel: 1 });
+  expect(zipArchive.zip).toHaveBeenCalledWith('/staging', '/a.ist', { compressionLevel });
 });
 
 it('lists the uncompressed size of each entry', async () => {

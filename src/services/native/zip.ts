@@ -4,9 +4,10 @@ import type { Zip } from '../zip';
 import { logger } from './logger';
 
 export const zip: Zip = {
-  async createArchive(sourceDirectory, archivePath) {
-    // JPEG files and ciphertext are incompressible, so a higher level only costs time.
-    await zipArchive.zip(sourceDirectory, archivePath, { compressionLevel: zipArchive.BEST_SPEED });
+  async createArchive(sourceDirectory, archivePath, { isCompressed }) {
+    // Most bytes are JPEG files, so a higher level only costs time.
+    const compressionLevel = isCompressed ? zipArchive.BEST_SPEED : zipArchive.NO_COMPRESSION;
+    await zipArchive.zip(sourceDirectory, archivePath, { compressionLevel });
   },
   async listEntries(archivePath) {
     const entries = await zipArchive.listContents(archivePath);

@@ -86,7 +86,11 @@ export async function exportBackup(
       const snapshot = await writeEntries(context, request, entryDirectory, createdAt);
       // The zip library reports no usable progress, and a totalCount of 0 means indeterminate.
       await reportProgress(task, { completedCount: 0, totalCount: 0 });
-      await runZipCall(context, task, zip => zip.createArchive(entryDirectory, archivePath));
+      // Ciphertext is incompressible.
+      const options = { isCompressed: !password };
+      await runZipCall(context, task, zip =>
+        zip.createArchive(entryDirectory, archivePath, options),
+      );
 
       const byteCount = await fileSystem.getFileSize(archivePath);
       const path = await moveToExports(context, archivePath, title, 'ist');
