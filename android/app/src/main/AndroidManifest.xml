@@ -25,7 +25,7 @@
     tools:targetApi="33">
     <activity
       android:name=".MainActivity"
-      android:configChanges="keyboard|keyboardHidden|orientation|screenSize|screenLayout|uiMode|smallestScreenSize|assetsPaths"
+      android:configChanges="keyboard|keyboardHidden|orientation|screenSize|screenLayout|uiMode|smallestScreenSize|assetsPaths|fontScale|locale|layoutDirection"
       android:exported="true"
       android:launchMode="singleTask"
       android:screenOrientation="portrait"
