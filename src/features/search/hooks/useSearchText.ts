@@ -2,17 +2,19 @@ import { useEffect, useState } from 'react';
 
 import { cleanSearchText } from '../../../domain/search';
 
-const DEBOUNCE_MS = 150;
+const COMPOSITION_DEBOUNCE_MS = 150;
+/** Hangul, kana and full-width letters, which an input method composes over several keystrokes. */
+const COMPOSED_CHARACTER = /[\u1100-\u11ff\u3040-\u30ff\u3130-\u318f\uac00-\ud7a3\uff41-\uff5a]/;
 
 /**
- * Returns the text to search for. The debounce skips the incomplete syllables of Korean and
- * Japanese input, which match nothing and would empty the list between keystrokes.
+ * Returns the text to search for. Korean and Japanese input is debounced, because its incomplete
+ * syllables match nothing and would empty the list between keystrokes.
  */
 export function useSearchText(typedText: string): string {
   const [searchText, setSearchText] = useState(() => cleanSearchText(typedText));
 
   useEffect(() => {
-    const delay = typedText === '' ? 0 : DEBOUNCE_MS;
+    const delay = COMPOSED_CHARACTER.test(typedText) ? COMPOSITION_DEBOUNCE_MS : 0;
     const timer = setTimeout(() => setSearchText(cleanSearchText(typedText)), delay);
     return () => clearTimeout(timer);
   }, [typedText]);
