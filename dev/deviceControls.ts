@@ -18,6 +18,12 @@ export const deviceControls = {
   setDiskFull(isDiskFull: boolean) {
     updateDeviceState({ isDiskFull });
   },
+  setDatabaseSlow(isDatabaseSlow: boolean) {
+    updateDeviceState({ isDatabaseSlow });
+  },
+  setDatabaseUnreadable(isDatabaseUnreadable: boolean) {
+    updateDeviceState({ isDatabaseUnreadable });
+  },
   listPendingNotifications: () => getDeviceState().pendingNotifications,
 };
 

@@ -11,6 +11,8 @@ export interface DeviceState {
   isDatasetLoaded: boolean;
   clockOffsetMs: number;
   isDiskFull: boolean;
+  isDatabaseSlow: boolean;
+  isDatabaseUnreadable: boolean;
   isPhotoAccessDenied: boolean;
   notificationPermission: NotificationPermission;
   pendingNotifications: ScheduledNotification[];
@@ -22,6 +24,8 @@ const INITIAL_STATE: DeviceState = {
   isDatasetLoaded: false,
   clockOffsetMs: 0,
   isDiskFull: false,
+  isDatabaseSlow: false,
+  isDatabaseUnreadable: false,
   isPhotoAccessDenied: false,
   notificationPermission: 'undetermined',
   pendingNotifications: [],

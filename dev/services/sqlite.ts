@@ -19,6 +19,22 @@ interface DatabaseWorker {
 }
 
 const GROWING_STATEMENT_PATTERN = /^\s*(INSERT|REPLACE|UPDATE)\b/i;
+const READ_STATEMENT_PATTERN = /^\s*(SELECT|WITH)\b/i;
+const SLOW_STATEMENT_DELAY_MS = 400;
+
+/** Delays or rejects a statement, according to the panel's switches. */
+async function simulateFaults(sql: string): Promise<void> {
+  const { isDatabaseSlow, isDatabaseUnreadable, isDiskFull } = getDeviceState();
+  if (isDatabaseSlow) {
+    await new Promise(resolve => setTimeout(resolve, SLOW_STATEMENT_DELAY_MS));
+  }
+  if (isDatabaseUnreadable && READ_STATEMENT_PATTERN.test(sql)) {
+    throw new Error('disk I/O error');
+  }
+  if (isDiskFull && GROWING_STATEMENT_PATTERN.test(sql)) {
+    throw new Error('database or disk is full');
+  }
+}
 
 export function startDatabaseWorker(): DatabaseWorker {
   const worker = new Worker('/sqliteWorker.js', { type: 'module' });
@@ -47,9 +63,7 @@ export function startDatabaseWorker(): DatabaseWorker {
 
   const connection: SqlConnection = {
     async execute(sql, parameters) {
-      if (getDeviceState().isDiskFull && GROWING_STATEMENT_PATTERN.test(sql)) {
-        throw new Error('database or disk is full');
-      }
+      await simulateFaults(sql);
       return sendRequest<SqlRow[]>({ type: 'executeStatement', sql, parameters });
     },
   };

@@ -68,7 +68,13 @@ function ClockSection() {
 }
 
 function DeviceSection() {
-  const { notificationPermission, isPhotoAccessDenied, isDiskFull } = useDeviceState();
+  const {
+    notificationPermission,
+    isPhotoAccessDenied,
+    isDiskFull,
+    isDatabaseSlow,
+    isDatabaseUnreadable,
+  } = useDeviceState();
   return (
     <Section title="Device">
       <SwitchRow
@@ -82,6 +88,16 @@ function DeviceSection() {
         onChange={deviceControls.setPhotoAccessDenied}
       />
       <SwitchRow label="Fill the disk" isOn={isDiskFull} onChange={deviceControls.setDiskFull} />
+      <SwitchRow
+        label="Slow the database"
+        isOn={isDatabaseSlow}
+        onChange={deviceControls.setDatabaseSlow}
+      />
+      <SwitchRow
+        label="Fail database reads"
+        isOn={isDatabaseUnreadable}
+        onChange={deviceControls.setDatabaseUnreadable}
+      />
     </Section>
   );
 }

@@ -96,7 +96,7 @@ defineScenes('csv with data', { dataset: 'sample' }, async ({ page, t, capture }
   await capture('csv-result');
 });
 
-defineScenes('csv on a new install', { dataset: 'empty' }, async ({ page, t, capture }) => {
+defineScenes('csv on a new install', { dataset: 'empty' }, async ({ page, t, capture, device }) => {
   await page.getByRole('tab', { name: t('navigation.tabs.Settings') }).click();
   await getButton(page, t('settings.csv')).click();
   await getButton(page, t('csv.menu.export')).click();
@@ -116,7 +116,11 @@ defineScenes('csv on a new install', { dataset: 'empty' }, async ({ page, t, cap
   await getButton(page, /^Brand, /).click();
   await capture('csv-column');
   await getButton(page, t('common.cancel')).click();
+  await device.setDatabaseSlow(true);
   await getButton(page, t('csv.import.submitCount', { count: 4 })).click();
+  await expect(getText(page, t('csv.import.progress'))).toBeVisible();
+  await capture('csv-progress');
+  await device.setDatabaseSlow(false);
   await getButton(page, t('csv.result.viewItems')).click();
   await expect(getButton(page, /^Espresso machine/)).toBeVisible();
   await capture('csv-imported-items');

@@ -1,27 +1,35 @@
-import { defineScenes, expect, pressDialogButton } from '../support';
+import { defineScenes, expect, pickTime, pressDialogButton } from '../support';
+import { chooseOption, closeSheetWith, getRow } from '../support/rows';
 
 defineScenes('settings', { dataset: 'sample' }, async ({ page, t, capture }) => {
-  const pressButton = (name: string) => page.getByRole('button', { name }).last().click();
+  async function captureSheet(name: string, rowTitle: string) {
+    await getRow(page, rowTitle).click();
+    await expect(page.getByRole('radio').first()).toBeVisible();
+    await capture(name);
+    await closeSheetWith(getRow(page, t('common.cancel')));
+  }
 
   await page.getByRole('tab', { name: t('navigation.tabs.Settings') }).click();
-  await expect(page.getByText(t('settings.preferences'))).toBeVisible();
+  await expect(getRow(page, t('settings.language'))).toBeVisible();
   await capture('settings');
+  await captureSheet('settings-language', t('settings.language'));
+  await captureSheet('settings-appearance', t('settings.appearance'));
+  await captureSheet('settings-currency', t('settings.defaultCurrency'));
 
-  await pressButton(t('settings.language'));
-  await capture('settings-language');
-  await pressButton(t('common.cancel'));
-
-  await pressButton(t('settings.alertTime'));
+  await getRow(page, t('settings.alertTime')).click();
   await capture('settings-alert-time');
-  await pressButton(t('common.cancel'));
+  await pickTime(page, 7, 30);
 
-  await pressButton(t('settings.retention.title'));
-  await page.getByRole('radio').first().click();
+  await chooseOption(
+    page,
+    t('settings.retention.title'),
+    t('settings.retention.days', { count: 7 }),
+  );
   await expect(page.getByRole('alertdialog')).toBeVisible();
   await capture('settings-retention-confirmation');
   await pressDialogButton(page, t('common.cancel'));
 
-  await pressButton(t('settings.about.title'));
+  await getRow(page, t('settings.about.title')).click();
   await expect(page.getByText('Pretendard JP')).toBeVisible();
   await capture('settings-about');
 });

@@ -27,9 +27,26 @@ export function createDevice(page: Page, allowConsoleMessage: (pattern: RegExp) 
       await page.evaluate(value => window.deviceControls.setDiskFull(value), isFull);
     },
 
+    setDatabaseSlow: (isSlow: boolean) =>
+      page.evaluate(value => window.deviceControls.setDatabaseSlow(value), isSlow),
+
+    async setDatabaseUnreadable(isUnreadable: boolean) {
+      allowConsoleMessage(/disk I\/O error|^Startup failed/);
+      await page.evaluate(
+        value => window.deviceControls.setDatabaseUnreadable(value),
+        isUnreadable,
+      );
+    },
+
     async relaunchApp() {
       await page.reload();
       await waitForApp(page);
+    },
+
+    /** Relaunches without the app's files, which IndexedDB holds. The database is kept. */
+    async deleteFiles() {
+      await page.evaluate(() => void indexedDB.deleteDatabase('keyval-store'));
+      await this.relaunchApp();
     },
   };
 }
