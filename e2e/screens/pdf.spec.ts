@@ -19,8 +19,6 @@ defineScenes('pdf documents', { dataset: 'sample' }, async ({ page, t, capture, 
   }
 
   await page.getByRole('tab', { name: t('navigation.tabs.Statistics') }).click();
-  await getRow(page, t('statistics.period.units.custom'), 'radio').click();
-  await closeSheetWith(getRow(page, t('statistics.range.presets.last12Months')));
   await captureDocument('pdf-statistics', t('pdf.export'));
 
   await page.getByRole('tab', { name: t('navigation.tabs.Home') }).click();

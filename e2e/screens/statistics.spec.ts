@@ -44,8 +44,10 @@ defineScenes(
   async ({ page, t, viewNames, capture }) => {
     await openStatistics(page, t);
     await expect(getHeading(page, t('statistics.totals.title'))).toBeVisible();
-    await capture('statistics-month');
+    await capture('statistics');
 
+    await chooseOption(page, t('statistics.period.units.month'));
+    await capture('statistics-month');
     await chooseOption(page, t('statistics.period.units.week'));
     await capture('statistics-week');
     await pressButton(page, t('statistics.period.next'));
@@ -101,7 +103,7 @@ defineScenes(
 
 defineScenes('statistic builder', { dataset: 'sample' }, async ({ page, t, capture }) => {
   await openStatistics(page, t);
-  await showLast12Months(page, t);
+  await expect(getHeading(page, t('statistics.totals.title'))).toBeVisible();
   await pressButton(page, t('statistics.custom.new'));
   await expect(page.getByRole('img', { name: t('statistics.builder.preview') })).toBeVisible();
   await capture('statistics-builder');
@@ -137,8 +139,6 @@ defineScenes('statistic without its field', { dataset: 'sample' }, async ({ page
   await closeSheet(getButton(page, t('common.save')));
 
   await openStatistics(page, t);
-  await showLast12Months(page, t);
-  await capture('statistics-long-range');
   await getButton(page, t('statistics.custom.edit')).scrollIntoViewIfNeeded();
   await capture('statistics-field-deleted');
   await pressButton(page, t('statistics.custom.edit'));
@@ -146,8 +146,18 @@ defineScenes('statistic without its field', { dataset: 'sample' }, async ({ page
   await capture('statistics-builder-field-deleted');
 });
 
-defineScenes('statistics without items', { dataset: 'empty' }, async ({ page, t, capture }) => {
-  await openStatistics(page, t);
-  await expect(page.getByText(t('statistics.empty.title'))).toBeVisible();
-  await capture('statistics-empty');
-});
+defineScenes(
+  'statistics without items',
+  { dataset: 'empty' },
+  async ({ page, t, capture, device }) => {
+    await device.setDatabaseUnreadable(true);
+    await openStatistics(page, t);
+    await expect(getButton(page, t('common.retry'))).toBeVisible();
+    await capture('statistics-load-error');
+
+    await device.setDatabaseUnreadable(false);
+    await pressButton(page, t('common.retry'));
+    await expect(page.getByText(t('statistics.empty.title'))).toBeVisible();
+    await capture('statistics-empty');
+  },
+);

@@ -64,6 +64,18 @@ describe('the statistic builder', () => {
     expect(screen.getByLabelText('Preview, line chart. No tag: 2; beans: 1')).toBeOnTheScreen();
   });
 
+  it('disables grouping by tag for a category without a tags field', async () => {
+    const context = await createTestContext();
+    await insertCategory(context, 'Purchases', [price]);
+    await renderApp(context);
+    await openTab('Statistics');
+    await pressButton('New statistic');
+
+    await pressButton(/^Group by/);
+
+    expect(screen.getByRole('radio', { name: 'Tag, Needs a tags field' })).toBeDisabled();
+  });
+
   it('saves a statistic that stays after a relaunch', async () => {
     const { relaunch } = await openStatistics();
     await pressButton('Create a statistic');

@@ -130,6 +130,13 @@ describe('the trend', () => {
 });
 
 describe('periods', () => {
+  it('opens on the last 12 months when there is a history', async () => {
+    await openStatistics([COFFEE, [{ Price: 3 }, { createdDay: '2026-06-01' }]]);
+
+    expect(screen.getByText('Feb 2026 – Jan 2027')).toBeOnTheScreen();
+    expect(screen.getByLabelText('US Dollar, $21.00')).toBeOnTheScreen();
+  });
+
   it('starts a week on the first day of the device region', async () => {
     await openStatistics([COFFEE], { locale: { regionCode: 'GB' } });
 
@@ -186,6 +193,13 @@ describe('the screen', () => {
 
     expect(screen.getByText('No statistics yet')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Create category' })).toBeOnTheScreen();
+  });
+
+  it('charts repeat entries only in a period that has some', async () => {
+    await openStatistics([[{ Price: 3 }]]);
+
+    expect(screen.getByRole('img', { name: /^Items added/ })).toBeOnTheScreen();
+    expect(screen.queryByRole('img', { name: /^Repeat entries/ })).toBeNull();
   });
 
   it('loads again after a failed read', async () => {

@@ -45,10 +45,12 @@ export function formatPeriod(period: Period | TimeBucket, formatters: Formatters
   if (period.unit === 'year' && coversWholeYears(period)) {
     return formatters.formatYear(period.start);
   }
-  if (period.unit === 'month' && coversWholeMonths(period)) {
-    return formatters.formatMonthYear(period.start);
+  const { start, end } = period;
+  if (!coversWholeMonths(period)) {
+    return formatters.formatDayRange(start, end);
   }
-  return formatters.formatDayRange(period.start, period.end);
+  const isOneMonth = start.slice(0, 7) === end.slice(0, 7);
+  return isOneMonth ? formatters.formatMonthYear(start) : formatters.formatMonthRange(start, end);
 }
 
 export function formatBucket(bucket: Bucket, { t, formatters }: ChartLocalization): string {

@@ -3,7 +3,7 @@ import type { BucketCount } from '../../domain/statistics/series';
 import { type Executor, selectCount } from '../database';
 import { type Sql, sql } from '../sql';
 import { buildBucketStartSql } from './aggregateSql';
-import { IS_ITEM_ACTIVE } from './filterSql';
+import { buildValuesSql, IS_ITEM_ACTIVE, type ValueFilter } from './filterSql';
 
 /** `rowsSql` selects a `day` column. */
 function countByTime(
@@ -34,6 +34,21 @@ export function countItemsAdded(
 export function countEntries(executor: Executor, grouping: TimeGrouping): Promise<BucketCount[]> {
   const entriesSql = sql`SELECT day FROM repeat_entry WHERE ${IS_ITEM_ACTIVE}`;
   return countByTime(executor, entriesSql, grouping);
+}
+
+/** Returns whether an item was added, an entry made or a value of `fields` dated in `range`. */
+export async function hasActivity(
+  executor: Executor,
+  { fields, range }: Pick<ValueFilter, 'fields' | 'range'>,
+): Promise<boolean> {
+  const { start, end } = range;
+  const statement = sql`SELECT CASE
+    WHEN EXISTS (SELECT 1 FROM item
+      WHERE deleted_at IS NULL AND created_day BETWEEN ${start} AND ${end}) THEN TRUE
+    WHEN EXISTS (SELECT 1 FROM repeat_entry
+      WHERE ${IS_ITEM_ACTIVE} AND day BETWEEN ${start} AND ${end}) THEN TRUE
+    ELSE EXISTS ${buildValuesSql({ source: 'items', fields, range })} END AS count`;
+  return (await selectCount(executor, statement)) > 0;
 }
 
 export async function hasActiveItems(executor: Executor): Promise<boolean> {

@@ -20,6 +20,12 @@ describe('editing a definition', () => {
     });
   });
 
+  it('prefers an amount to an earlier number field', () => {
+    const books = buildCategory('Books', [buildField('Rating', 'number'), price]);
+
+    expect(createDefinition(books, 'day').fieldId).toBe(price.id);
+  });
+
   it('counts the items of a category without numbers, and keeps the grouping', () => {
     expect(changeCategory(averagePrice, notes)).toEqual({
       categoryId: notes.id,

@@ -34,9 +34,10 @@ export function canAggregate(field: Field, aggregation: Aggregation): boolean {
   return aggregation === 'count' ? field.type !== 'photo' : isNumericField(field);
 }
 
-/** Sums the first number or amount field, or else counts the title field, and so the items. */
+/** Sums the first amount, or else the first number, or else counts titles, and so the items. */
 export function createDefinition(category: Category, grouping: Grouping): StatisticDefinition {
-  const field = category.fields.find(isNumericField) ?? getTitleField(category);
+  const { fields } = category;
+  const field = fields.find(isInTotals) ?? fields.find(isNumericField) ?? getTitleField(category);
   const aggregation = isNumericField(field) ? 'sum' : 'count';
   return { categoryId: category.id, fieldId: field.id, aggregation, grouping };
 }

@@ -3,12 +3,17 @@ import { listItemsWithValues } from '../../db/statistics/trendRepository';
 import { baseApi } from '../../store/baseApi';
 import { toQueryFn } from '../../store/toQueryFn';
 import { deleteStatistic, restoreStatistic } from './operations/deleteStatistic';
+import { getDefaultPeriod } from './operations/getDefaultPeriod';
 import { getStatisticsReport } from './operations/getStatisticsReport';
 import { previewStatistic } from './operations/previewStatistic';
 import { saveStatistic } from './operations/saveStatistic';
 
 const statisticsApi = baseApi.injectEndpoints({
   endpoints: build => ({
+    getDefaultPeriod: build.query({
+      queryFn: toQueryFn(getDefaultPeriod),
+      providesTags: ['Categories', 'Items'],
+    }),
     getStatisticsReport: build.query({
       queryFn: toQueryFn(getStatisticsReport),
       providesTags: ['Categories', 'Items', 'Settings', 'Statistics'],
@@ -39,6 +44,7 @@ const statisticsApi = baseApi.injectEndpoints({
 });
 
 export const {
+  useGetDefaultPeriodQuery,
   useGetStatisticsReportQuery,
   usePreviewStatisticQuery,
   useListTrendItemsQuery,

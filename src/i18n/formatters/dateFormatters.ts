@@ -51,6 +51,15 @@ export function createDateFormatters(t: TFunction, locale: string, uses24HourClo
     return isSameYear(day, today) ? formatMonthDay(day) : formatDay(day);
   }
 
+  const formatShortMonthYear = createDayFormatter('shortMonthYear');
+
+  function formatMonthRange(startDay: CalendarDay, endDay: CalendarDay): string {
+    return t('format.range', {
+      start: formatShortMonthYear(startDay),
+      end: formatShortMonthYear(endDay),
+    });
+  }
+
   /** Names a shared year once. */
   function formatDayRange(startDay: CalendarDay, endDay: CalendarDay): string {
     const start = formatDay(startDay);
@@ -108,7 +117,8 @@ export function createDateFormatters(t: TFunction, locale: string, uses24HourClo
     formatShortDay,
     formatDayRange,
     formatMonthYear: createDayFormatter('monthYear'),
-    formatShortMonthYear: createDayFormatter('shortMonthYear'),
+    formatShortMonthYear,
+    formatMonthRange,
     formatMonth: createDayFormatter('month'),
     formatNarrowMonth: createDayFormatter('narrowMonth'),
     formatWeekday: createDayFormatter('weekday'),

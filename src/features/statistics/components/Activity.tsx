@@ -45,9 +45,11 @@ export function ActivityTiles({ report }: { report: StatisticsReport }) {
   );
 }
 
+/** Charts the counts above zero. The tiles already show a count of zero. */
 export function ActivitySection({ report }: { report: StatisticsReport }) {
   const { t } = useTranslation();
-  const counters = useCounters(report);
+  const counters = useCounters(report).filter(({ series }) => series.overallValue !== 0n);
+  if (counters.length === 0) return null;
   return (
     <>
       <SectionHeader title={t('statistics.activity')} />

@@ -4,12 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { FIELD_TYPE_ICONS } from '../../../components/fields/fieldTypeIcons';
 import { Group } from '../../../components/lists/Group';
 import { SelectRow } from '../../../components/lists/SelectRow';
-import { toIconName } from '../../../components/primitives/Icon';
+import { toCategoryOption } from '../../../components/screens/categoryOption';
 import type { Option } from '../../../components/screens/OptionList';
-import { type Category, getCategoryById } from '../../../domain/category';
+import { getCategoryById } from '../../../domain/category';
 import { getRequired, indexById } from '../../../domain/collections';
-import type { Aggregation } from '../../../domain/customStatistic';
-import { AGGREGATIONS, GROUPINGS } from '../../../domain/customStatistic';
+import {
+  type Aggregation,
+  AGGREGATIONS,
+  type Grouping,
+  GROUPINGS,
+} from '../../../domain/customStatistic';
 import type { Field } from '../../../domain/field';
 import {
   canAggregate,
@@ -66,16 +70,12 @@ export function DefinitionGroup({ definition, onChange }: DefinitionGroupProps) 
       />
       <SelectRow
         title={t('statistics.builder.grouping')}
-        options={GROUPINGS.map(value => ({ value, label: t(`statistics.groupings.${value}`) }))}
+        options={listGroupingOptions(t, fields)}
         value={definition.grouping}
         onChange={grouping => onChange({ ...definition, grouping })}
       />
     </Group>
   );
-}
-
-function toCategoryOption({ id, name, icon, color }: Category): Option<string> {
-  return { value: id, label: name, icon: toIconName(icon), iconColor: color };
 }
 
 function listFieldOptions(t: TFunction, fields: Field[]): Option<string>[] {
@@ -101,6 +101,19 @@ function listAggregationOptions(t: TFunction, field: Field | undefined): Option<
       value: aggregation,
       label: t(`statistics.aggregations.${aggregation}`),
       subtitle: isDisabled ? t('statistics.builder.needsNumbers') : undefined,
+      isDisabled,
+    };
+  });
+}
+
+function listGroupingOptions(t: TFunction, fields: Field[]): Option<Grouping>[] {
+  const hasTagsField = fields.some(field => field.type === 'tags');
+  return GROUPINGS.map(grouping => {
+    const isDisabled = grouping === 'tag' && !hasTagsField;
+    return {
+      value: grouping,
+      label: t(`statistics.groupings.${grouping}`),
+      subtitle: isDisabled ? t('statistics.builder.needsTags') : undefined,
       isDisabled,
     };
   });

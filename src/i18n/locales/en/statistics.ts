@@ -77,6 +77,7 @@ export const statistics = {
     numericFields: 'Amounts and numbers',
     countOnlyFields: 'Can only be counted',
     aggregation: 'Calculate',
+    needsTags: 'Needs a tags field',
     needsNumbers: 'Needs an amount or number field',
     grouping: 'Group by',
     chart: 'Chart type',

@@ -78,6 +78,7 @@ export const statistics: Translation<typeof english> = {
     numericFields: '金額と数値',
     countOnlyFields: '件数のみ集計できるフィールド',
     aggregation: '集計方法',
+    needsTags: 'タグのフィールドが必要です',
     needsNumbers: '金額か数値のフィールドが必要です',
     grouping: '集計単位',
     chart: 'グラフの種類',

@@ -54,7 +54,7 @@ export const statistics: Translation<typeof english> = {
     empty: '이 기간에 기록된 값이 없어요',
     noFields: '카테고리에 숫자나 금액 필드를 추가하면 시간에 따른 변화를 볼 수 있어요.',
     sources: {
-      items: '항목에 입력한 값 기준이에요. 값이 여러 개인 날은 평균을 표시해요.',
+      items: '항목의 값 기준이에요. 값이 여러 개인 날은 평균을 표시해요.',
       entries: '반복 기록 기준이에요. 값이 여러 개인 날은 평균을 표시해요.',
     },
   },
@@ -78,6 +78,7 @@ export const statistics: Translation<typeof english> = {
     numericFields: '금액과 숫자',
     countOnlyFields: '개수만 셀 수 있는 필드',
     aggregation: '집계 방식',
+    needsTags: '태그 필드가 필요해요',
     needsNumbers: '금액이나 숫자 필드가 필요해요',
     grouping: '집계 단위',
     chart: '그래프 종류',
