@@ -2,17 +2,17 @@ import { defineScenes, expect } from '../support';
 
 defineScenes('upcoming', { dataset: 'sample' }, async ({ page, t, capture, device }) => {
   await page.getByRole('button', { name: t('home.upcoming') }).click();
-  const editButton = page.getByRole('button', {
-    name: t('alerts.editDateOf', { title: 'Greek yogurt' }),
+  const menuButton = page.getByRole('button', {
+    name: t('alerts.actionsFor', { title: 'Greek yogurt' }),
   });
-  await expect(editButton).toBeVisible();
+  await expect(menuButton).toBeVisible();
   await capture('upcoming');
 
   await device.setNotificationPermission('denied');
   await expect(page.getByText(t('alerts.permissionMessage'))).toBeVisible();
   await capture('upcoming-permission-denied');
 
-  await editButton.click();
+  await menuButton.click();
   await expect(page.getByText(t('alerts.changeDate'))).toBeVisible();
   await capture('upcoming-date-menu');
 });

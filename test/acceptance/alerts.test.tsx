@@ -27,9 +27,15 @@ async function saveItemExpiringInTenDays() {
   await pressButton('Save');
 }
 
-async function renderUpcoming(daysByTitle, { fieldOverrides, ...contextOptions } = {}) {
+async function renderUpcoming(
+  daysByTitle,
+  { fieldOverrides, otherFields = [], ...contextOptions } = {},
+) {
   const context = await createTestContext(contextOptions);
-  const category = await insertCategory(context, 'Food', [buildExpiryField(fieldOverrides)]);
+  const category = await insertCategory(context, 'Food', [
+    buildExpiryField(fieldOverrides),
+    ...otherFields,
+  ]);
   for (const [title, day] of Object.entries(daysByTitle)) {
     await insertItem(context, category, { Title: title, Expiry: day });
   }
@@ -168,7 +174,7 @@ describe('Upcoming', () => {
   it('changes a date on the spot, and keeps its offsets', async () => {
     const { services } = await renderUpcoming({ Milk: '2027-01-08' });
 
-    await pressButton('Change or clear the date of Milk');
+    await pressButton('Actions for Milk');
     await chooseMenuOption('Change date');
     await confirmDate('2027-02-04');
 
@@ -178,7 +184,7 @@ describe('Upcoming', () => {
   it('clears a date on the spot', async () => {
     await renderUpcoming({ Milk: '2027-01-08' });
 
-    await pressButton('Change or clear the date of Milk');
+    await pressButton('Actions for Milk');
     await chooseMenuOption('Clear date');
 
     expect(screen.getByText('Nothing coming up')).toBeOnTheScreen();
@@ -186,7 +192,7 @@ describe('Upcoming', () => {
 
   it('undoes clearing a date', async () => {
     await renderUpcoming({ Milk: '2027-01-08' });
-    await pressButton('Change or clear the date of Milk');
+    await pressButton('Actions for Milk');
     await chooseMenuOption('Clear date');
 
     await pressButton('Undo');
@@ -197,9 +203,40 @@ describe('Upcoming', () => {
   it('does not offer to clear a required date', async () => {
     await renderUpcoming({ Milk: '2027-01-08' }, { fieldOverrides: { isRequired: true } });
 
-    await pressButton('Change or clear the date of Milk');
+    await pressButton('Actions for Milk');
 
     expect(screen.queryByText('Clear date')).not.toBeOnTheScreen();
+  });
+
+  it('shows the new date after restocking through an entry', async () => {
+    const price = buildField('Price', 'amount', { isRepeatable: true });
+    await renderUpcoming({ Milk: '2027-01-08' }, { otherFields: [price] });
+
+    await pressButton('Actions for Milk');
+    await chooseMenuOption('Add repeat entry');
+    await typeText('Price', '2.49');
+    await pickDate(/^Expiry/, '2027-01-14');
+    await pressButton('Save');
+
+    expect(screen.getByLabelText('Milk, Expiry, Jan 14, In 5 days')).toBeOnTheScreen();
+  });
+
+  it('offers no entry in a category that is not repeatable', async () => {
+    await renderUpcoming({ Milk: '2027-01-08' });
+
+    await pressButton('Actions for Milk');
+
+    expect(screen.queryByText('Add repeat entry')).not.toBeOnTheScreen();
+  });
+
+  it('moves an item to Trash on the spot', async () => {
+    await renderUpcoming({ Milk: '2027-01-08' });
+
+    await pressButton('Actions for Milk');
+    await chooseMenuOption('Delete item');
+
+    expect(screen.getByText('Nothing coming up')).toBeOnTheScreen();
+    expect(screen.getByText('1 item moved to Trash')).toBeOnTheScreen();
   });
 
   it('asks for a permission that was never requested', async () => {

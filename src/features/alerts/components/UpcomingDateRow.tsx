@@ -16,10 +16,10 @@ import { spacing } from '../../../theme/tokens';
 
 interface UpcomingDateRowProps {
   date: UpcomingDate;
-  onEdit: (date: UpcomingDate) => void;
+  onMenuPress: (date: UpcomingDate) => void;
 }
 
-export function UpcomingDateRow({ date, onEdit }: UpcomingDateRowProps) {
+export function UpcomingDateRow({ date, onMenuPress }: UpcomingDateRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const category = useCategories().find(({ id }) => id === date.categoryId);
@@ -33,9 +33,9 @@ export function UpcomingDateRow({ date, onEdit }: UpcomingDateRowProps) {
       leading={<ItemCover photoId={date.coverPhotoId} category={category} />}
       control={
         <IconButton
-          icon="calendar-edit-outline"
-          label={t('alerts.editDateOf', { title: date.itemTitle })}
-          onPress={() => onEdit(date)}
+          icon="dots-horizontal"
+          label={t('alerts.actionsFor', { title: date.itemTitle })}
+          onPress={() => onMenuPress(date)}
         />
       }
     >

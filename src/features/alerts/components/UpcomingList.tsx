@@ -53,7 +53,7 @@ export function UpcomingList({ groups, onShowMore }: UpcomingListProps) {
       case 'date':
         return (
           <GroupCell isFirst={row.index === 0} isLast={row.index === totalCount - 1}>
-            <UpcomingDateRow date={row.date} onEdit={showDateMenu} />
+            <UpcomingDateRow date={row.date} onMenuPress={showDateMenu} />
           </GroupCell>
         );
       case 'showMore':

@@ -1,22 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useActionMenu } from '../../../components/overlays/useActionMenu';
+import { type MenuAction, useActionMenu } from '../../../components/overlays/useActionMenu';
 import { useDatePicker } from '../../../components/overlays/useDatePicker';
 import { useSnackbar } from '../../../components/overlays/useSnackbar';
 import type { UpcomingDate } from '../../../domain/upcoming';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useCategories } from '../../../store/useCategories';
 import { useSetItemValueMutation } from '../../items/api';
+import { useTrashItems } from '../../trash/hooks/useTrashItems';
 
-/** Returns a function that offers to change or clear a date, with Undo. */
+/** Returns a function that offers to add an entry, change or clear the date, or trash the item. */
 export function useUpcomingDateMenu(): (date: UpcomingDate) => void {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { formatDay } = useFormatters();
   const categories = useCategories();
   const showActionMenu = useActionMenu();
   const showSnackbar = useSnackbar();
   const { pickDay } = useDatePicker();
   const [setItemValue] = useSetItemValueMutation();
+  const trashItems = useTrashItems();
 
   async function saveDate(
     date: UpcomingDate,
@@ -43,20 +47,36 @@ export function useUpcomingDateMenu(): (date: UpcomingDate) => void {
   }
 
   return date => {
-    const isRequired = categories.some(({ fields }) =>
-      fields.some(field => field.id === date.fieldId && field.isRequired),
-    );
-    const changeAction = {
-      label: t('alerts.changeDate'),
-      icon: 'calendar-edit-outline',
-      onPress: () => changeDate(date),
-    } as const;
-    const clearAction = {
+    const { itemId, categoryId, fieldId } = date;
+    const category = categories.find(({ id }) => id === categoryId);
+    const field = category?.fields.find(({ id }) => id === fieldId);
+    const addEntryAction: MenuAction = {
+      label: t('items.detail.addEntry'),
+      icon: 'plus',
+      onPress: () => navigation.navigate('EntryEditor', { itemId }),
+    };
+    const clearAction: MenuAction = {
       label: t('alerts.clearDate'),
       icon: 'calendar-remove-outline',
-      isDestructive: true,
       onPress: () => saveDate(date, null, t('alerts.dateCleared')),
-    } as const;
-    showActionMenu(isRequired ? [changeAction] : [changeAction, clearAction], date.itemTitle);
+    };
+    showActionMenu(
+      [
+        ...(category?.isRepeatable ? [addEntryAction] : []),
+        {
+          label: t('alerts.changeDate'),
+          icon: 'calendar-edit-outline',
+          onPress: () => changeDate(date),
+        },
+        ...(field?.isRequired ? [] : [clearAction]),
+        {
+          label: t('alerts.deleteItem'),
+          icon: 'trash-can-outline',
+          isDestructive: true,
+          onPress: () => trashItems([itemId]),
+        },
+      ],
+      date.itemTitle,
+    );
   };
 }
