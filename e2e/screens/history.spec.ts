@@ -36,7 +36,7 @@ defineScenes('history entries', { dataset: 'sample' }, async ({ page, t, capture
   await capture('history-entries');
 
   await getButton(page, t('history.addEntry')).click();
-  await expect(getInput(page, price)).toBeVisible();
+  await expect(getInput(page, price)).toBeFocused();
   await capture('history-editor-new');
   await getInput(page, price).fill('1.2345');
   await getButton(page, t('common.save')).click();

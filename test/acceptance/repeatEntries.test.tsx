@@ -82,6 +82,12 @@ describe('History', () => {
     expect(listEntryLabels()).toEqual([ENTRY_LABEL]);
   });
 
+  it('says that an entry has only a date', async () => {
+    await renderItemDetail([price], {}, { entries: [{ day: '2027-01-09', values: {} }] });
+
+    expect(listEntryLabels()).toEqual(['Jan 9, 2027, No values']);
+  });
+
   it('loads the next page of the full list when it is scrolled', async () => {
     const dailyEntries = Array.from({ length: 60 }, (_, index) => ({
       day: addDays('2026-01-01', index),
@@ -216,6 +222,14 @@ describe('a stored entry', () => {
     await pressButton('Delete entry');
 
     expect(screen.getByText('No entries yet')).toBeOnTheScreen();
+  });
+
+  it('plays a haptic on a long press', async () => {
+    const { services } = await renderItemDetail([price], {}, { entries });
+
+    await longPressButton(ENTRY_LABEL);
+
+    expect(services.haptics.impactCount).toBe(1);
   });
 
   it('returns after Undo', async () => {

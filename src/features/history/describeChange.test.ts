@@ -1,7 +1,7 @@
 import { buildAlertDate, buildAmount, buildField } from '../../../test/builders';
 import { createFakeDeviceLocale } from '../../../test/fakes/device';
 import { createLocalization } from '../../i18n/createLocalization';
-import { describeLoggedValue, describePhotoChange } from './describeChange';
+import { describeLoggedValue, describePhotoChange, summarizeChange } from './describeChange';
 
 const localization = createLocalization(
   { language: 'en' },
@@ -16,11 +16,29 @@ it.each([
   ['amount', buildAmount(4500, 'KRW'), '₩4,500'],
   ['text', null, 'Not set'],
   ['switch', null, 'Off'],
-  ['alertDate', buildAlertDate('2027-03-01', [0, 3]), 'Mar 1, 2027 (On the day · 3 days before)'],
+  [
+    'alertDate',
+    buildAlertDate('2027-03-01', [0, 3]),
+    'Mar 1, 2027 (Reminder: On the day · 3 days before)',
+  ],
   ['alertDate', buildAlertDate('2027-03-01', []), 'Mar 1, 2027 (No reminder)'],
   ['number', { type: 'text', text: 'Before retyping' }, 'Before retyping'],
 ])('describes a %s field’s value %j as "%s"', (type, value, expectedText) => {
   expect(describeLoggedValue(buildField('Field', type), value, localization)).toBe(expectedText);
+});
+
+it.each([
+  [[3], 'Mar 8, 2027'],
+  [[7], 'Mar 8, 2027 (Reminder: 7 days before)'],
+])('summarizes an alert date whose offsets go from [3] to %j as "%s"', (offsets, expectedText) => {
+  const change = {
+    oldValue: buildAlertDate('2027-03-01', [3]),
+    newValue: buildAlertDate('2027-03-08', offsets),
+  };
+
+  const { newValue } = summarizeChange(buildField('Expiry', 'alertDate'), change, localization);
+
+  expect(newValue).toBe(expectedText);
 });
 
 it.each([

@@ -4,6 +4,7 @@ import { diffPhotos } from '../../domain/changeLog';
 import type { Field } from '../../domain/field';
 import type { FieldValue } from '../../domain/fieldValue';
 import type { ValueChange } from '../../domain/item';
+import { buildExcerpt } from '../../domain/snippet';
 import type { Localization } from '../../i18n/createLocalization';
 import { describeAlertOffsets } from '../../i18n/describeAlertOffsets';
 
@@ -26,8 +27,30 @@ export function describeLoggedValue(
 ): string {
   const text = formatters.formatValue(field, value) || t('common.notSet');
   if (value?.type !== 'alertDate') return text;
-  const reminders = describeAlertOffsets(t, value.offsetsDays).join(' · ');
-  return `${text} (${reminders || t('fields.alert.noReminder')})`;
+  const offsets = describeAlertOffsets(t, value.offsetsDays).join(' · ');
+  const reminders = offsets
+    ? t('history.changes.reminders', { offsets })
+    : t('fields.alert.noReminder');
+  return `${text} (${reminders})`;
+}
+
+/** Returns both values as excerpts, without the reminders that they have in common. */
+export function summarizeChange(
+  field: Field,
+  { oldValue, newValue }: Pick<ValueChange, 'oldValue' | 'newValue'>,
+  { t, formatters }: Pick<Localization, 't' | 'formatters'>,
+): { oldValue: string; newValue: string } {
+  const hasSameReminders =
+    oldValue?.type === 'alertDate' &&
+    newValue?.type === 'alertDate' &&
+    oldValue.offsetsDays.join() === newValue.offsetsDays.join();
+  const summarizeValue = (value: FieldValue | null) =>
+    buildExcerpt(
+      hasSameReminders
+        ? formatters.formatValue(field, value)
+        : describeLoggedValue(field, value, { t, formatters }),
+    );
+  return { oldValue: summarizeValue(oldValue), newValue: summarizeValue(newValue) };
 }
 
 /** Reads the values' types, because the field's type can have changed since. */

@@ -6,13 +6,12 @@ import { Text } from '../../../components/primitives/Text';
 import type { Category } from '../../../domain/category';
 import type { Field } from '../../../domain/field';
 import type { ValueChange } from '../../../domain/item';
-import { buildExcerpt } from '../../../domain/snippet';
 import { useFormatters } from '../../../i18n/useFormatters';
 import {
   describeChangeTarget,
-  describeLoggedValue,
   describePhotoChange,
   isPhotoChange,
+  summarizeChange,
 } from '../describeChange';
 
 export interface FieldChange {
@@ -41,8 +40,7 @@ export function ChangeRow({ category, change, onPress }: ChangeRowProps) {
     return <LabeledRow label={label} value={describePhotoChange(t, change)} />;
   }
 
-  const oldValue = buildExcerpt(describeLoggedValue(field, change.oldValue, { t, formatters }));
-  const newValue = buildExcerpt(describeLoggedValue(field, change.newValue, { t, formatters }));
+  const { oldValue, newValue } = summarizeChange(field, change, { t, formatters });
   const description = t('history.changes.description', { oldValue, newValue });
   return (
     <LabeledRow

@@ -30,7 +30,10 @@ export function DatedValuesRow({
   const { t } = useTranslation();
   const formatters = useFormatters();
   const title = formatters.formatDay(content.day);
-  const details = describeDetails(content, fields, trendField, formatters);
+  const isEmpty = Object.keys(content.values).length === 0 && content.note === '';
+  const details = isEmpty
+    ? t('history.entries.noValues')
+    : describeDetails(content, fields, trendField, formatters);
   const figure =
     trendField &&
     describeFigure(trendField, content.values[trendField.id], difference, { t, formatters });

@@ -58,7 +58,7 @@ export function EntryForm({ item, category, entry }: EntryFormProps) {
     editor.close();
   }
 
-  function renderValueField(field: Field) {
+  function renderValueField(field: Field, index: number) {
     const previousValue = entry ? undefined : item.currentValues[field.id];
     return (
       <FormField
@@ -66,6 +66,7 @@ export function EntryForm({ item, category, entry }: EntryFormProps) {
         form={form}
         field={field}
         isRequired={isRequiredInEntry(category, field)}
+        keyboard={{ autoFocus: !entry && index === 0 }}
         footer={
           previousValue && <PreviousValueChip form={form} field={field} value={previousValue} />
         }

@@ -5,6 +5,7 @@ import { useActionMenu } from '../../../components/overlays/useActionMenu';
 import type { Field } from '../../../domain/field';
 import type { ComparedEntry } from '../../../domain/history/entryDifferences';
 import { useFormatters } from '../../../i18n/useFormatters';
+import { useServices } from '../../../services/ServicesContext';
 import type { LoadedItem } from '../../items/components/ItemLoader';
 import { useDeleteEntry } from '../hooks/useDeleteEntry';
 import { DatedValuesRow } from './DatedValuesRow';
@@ -18,6 +19,7 @@ export function EntryRow({ item, category, entry, trendField }: EntryRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDay } = useFormatters();
+  const { haptics } = useServices();
   const showActionMenu = useActionMenu();
   const deleteEntry = useDeleteEntry();
   const isEditable = item.deletedAt === null;
@@ -27,6 +29,7 @@ export function EntryRow({ item, category, entry, trendField }: EntryRowProps) {
   }
 
   function openMenu() {
+    haptics.playLightImpact();
     showActionMenu(
       [
         { label: t('history.editor.editTitle'), icon: 'pencil-outline', onPress: openEditor },
