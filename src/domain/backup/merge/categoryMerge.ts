@@ -38,7 +38,12 @@ export function createCategoryMerge(sides: Record<Side, readonly Category[]>): C
   function ensureField(categoryId: string, sourceField: Field, fieldId: string): string {
     const category = getCategory(categoryId);
     if (!category.fields.some(({ id }) => id === fieldId)) {
-      const field = fieldId === sourceField.id ? sourceField : copyField(sourceField, fieldId);
+      // The backup has the field unless it is a copy, and can have a copy from an earlier merge.
+      const incomingField = sources.incoming
+        .get(categoryId)
+        ?.fields.find(({ id }) => id === fieldId);
+      const field =
+        incomingField?.type === sourceField.type ? incomingField : copyField(sourceField, fieldId);
       const fields = fitFields(category, [...category.fields, field]);
       categoriesById.set(categoryId, { ...category, fields });
     }
