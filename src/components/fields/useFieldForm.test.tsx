@@ -34,9 +34,9 @@ it.each([
 ])('%s', async (_name, changedIds, expectedIds) => {
   const handleSave = jest.fn();
   await renderComponent(<PhotoForm changedIds={changedIds} onSave={handleSave} />);
-  await pressButton('Change');
+  await pressButton(/^Change$/i);
 
-  await pressButton('Save');
+  await pressButton(/^Save$/i);
 
   expect(handleSave).toHaveBeenCalledWith(buildPhotoValues(expectedIds));
 });
