@@ -24,6 +24,8 @@ export const COMPACT_SIGNIFICANT_DIGITS = 4;
 
 const BYTE_UNITS: UnitSystem = { base: 1000, suffixes: [' B', ' KB', ' MB', ' GB', ' TB'] };
 const BYTE_SIGNIFICANT_DIGITS = 3;
+/** Units that follow a number without a space: %, °, and those in kana, kanji or Hangul. */
+const UNSPACED_UNIT_PATTERN = /^[%°\u3041-\u30ff\u4e00-\u9fff\uac00-\ud7a3]/;
 
 function getSign(value: number | bigint): string {
   return value < 0 ? '-' : '';
@@ -53,9 +55,9 @@ export function createNumberFormatters(language: Language, separators: NumberSep
     },
 
     /** `scaled` is an integer at NUMBER_SCALE. */
-    formatNumber(scaled: number | bigint, unit?: string): string {
+    formatNumber(scaled: number | bigint, unit = ''): string {
       const text = getSign(scaled) + formatMagnitude(scaled, NUMBER_SCALE, 0);
-      return unit ? `${text} ${unit}` : text;
+      return unit === '' || UNSPACED_UNIT_PATTERN.test(unit) ? text + unit : `${text} ${unit}`;
     },
 
     /** `scaled` is an integer at AMOUNT_SCALE. Decimals beyond the currency's own are kept. */
