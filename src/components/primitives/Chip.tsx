@@ -12,7 +12,7 @@ import type { PressHandler } from './usePressHandler';
 
 const PILL_STYLES = {
   page: { colorToken: 'surface', height: 36, padding: 14 },
-  surface: { colorToken: 'fill', height: 30, padding: 11 },
+  surface: { colorToken: 'fill', height: 30, padding: 10 },
 } as const;
 
 type Placement = keyof typeof PILL_STYLES;
