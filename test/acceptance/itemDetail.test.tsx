@@ -1,11 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { listItems } from '../../src/db/items/readItems';
 import { createId } from '../../src/domain/id';
 import { buildAlertDate, buildField } from '../builders';
 import { renderApp } from '../renderApp';
-import { runAndFlush } from '../timers';
+import { flushUpdates, runAndFlush } from '../timers';
 import { openTab, pressButton, pressDialogButton } from '../userActions';
 import { chooseItemAction, renderItemDetail } from './itemActions';
 
@@ -17,6 +17,21 @@ it.each([
   await renderItemDetail([], {}, { createdAt: Date.parse(time) });
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+it.each([
+  [40, ''],
+  [200, 'Kettle'],
+])('at scroll offset %i, titles the header "%s"', async (y, expectedTitle) => {
+  await renderItemDetail([], {});
+  const heading = screen.getByRole('heading', { name: 'Kettle' });
+  fireEvent(heading, 'layout', { nativeEvent: { layout: { y: 8, height: 76 } } });
+
+  fireEvent.scroll(heading, { nativeEvent: { contentOffset: { y } } });
+  await flushUpdates();
+
+  const header = screen.root.findAllByType('RNSScreenStackHeaderConfig').at(-1);
+  expect(header).toHaveProp('title', expectedTitle);
 });
 
 it('shows the latest entry’s value beside the initial value', async () => {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Group } from '../../../components/lists/Group';
 import { Row } from '../../../components/lists/Row';
 import { toIconName } from '../../../components/primitives/Icon';
+import { toCategoryOption } from '../../../components/screens/categoryOption';
 import { OptionSheet } from '../../../components/screens/OptionSheet';
 import { type Category, getCategoryById } from '../../../domain/category';
 import { useCategories } from '../../../store/useCategories';
@@ -33,12 +34,7 @@ export function CategoryRow({ category, onChange }: CategoryRowProps) {
       {isOpen && (
         <OptionSheet
           title={t('items.editor.category')}
-          options={categories.map(({ id, name, icon, color }) => ({
-            value: id,
-            label: name,
-            icon: toIconName(icon),
-            iconColor: color,
-          }))}
+          options={categories.map(toCategoryOption)}
           value={category.id}
           onSelect={id => id !== category.id && onChange?.(getCategoryById(categories, id))}
           onClose={() => setIsOpen(false)}

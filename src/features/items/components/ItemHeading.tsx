@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import type { ViewProps } from 'react-native';
 import { styled } from 'styled-components/native';
 
 import { Icon, toIconName } from '../../../components/primitives/Icon';
@@ -12,17 +13,17 @@ import type { LoadedItem } from './ItemLoader';
 
 const TILE_SIZE = 56;
 
-interface ItemHeadingProps extends LoadedItem {
+interface ItemHeadingProps extends LoadedItem, Pick<ViewProps, 'onLayout'> {
   /** Draws the category's icon on a large tile, for an item without photos. */
   hasIconTile: boolean;
 }
 
-export function ItemHeading({ item, category, hasIconTile }: ItemHeadingProps) {
+export function ItemHeading({ item, category, hasIconTile, onLayout }: ItemHeadingProps) {
   const updateText = useUpdateText(item.updatedAt);
   const icon = toIconName(category.icon);
 
   return (
-    <Container>
+    <Container onLayout={onLayout}>
       {hasIconTile && <IconTile icon={icon} color={category.color} size={TILE_SIZE} />}
       <Texts>
         <Text role="heading" variant="figure" selectable>

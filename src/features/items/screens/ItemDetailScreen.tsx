@@ -8,6 +8,7 @@ import { ItemHeading } from '../components/ItemHeading';
 import { ItemLoader, type LoadedItem } from '../components/ItemLoader';
 import { ItemValues } from '../components/ItemValues';
 import { TrashedItemNotice } from '../components/TrashedItemNotice';
+import { useHeadingVisibility } from '../hooks/useHeadingVisibility';
 import { useItemHeaderActions } from '../hooks/useItemHeaderActions';
 
 export function ItemDetailScreen({ route }: ScreenProps<'ItemDetail'>) {
@@ -20,14 +21,20 @@ export function ItemDetailScreen({ route }: ScreenProps<'ItemDetail'>) {
 
 function ItemDetailContent({ item, category }: LoadedItem) {
   const headerActions = useItemHeaderActions(item, category);
+  const { isHeadingVisible, handleHeadingLayout, handleScroll } = useHeadingVisibility();
   const photos = listItemPhotos(category, item);
 
   return (
-    <ScrollScreen>
-      <Header title="" right={headerActions} />
+    <ScrollScreen onScroll={handleScroll}>
+      <Header title={isHeadingVisible ? '' : item.title} right={headerActions} />
       {item.deletedAt !== null && <TrashedItemNotice itemId={item.id} deletedAt={item.deletedAt} />}
       <PhotoCarousel photos={photos} />
-      <ItemHeading item={item} category={category} hasIconTile={photos.length === 0} />
+      <ItemHeading
+        item={item}
+        category={category}
+        hasIconTile={photos.length === 0}
+        onLayout={handleHeadingLayout}
+      />
       <ItemValues item={item} category={category} />
       <HistorySection item={item} category={category} />
     </ScrollScreen>
