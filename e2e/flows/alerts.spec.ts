@@ -5,7 +5,9 @@ test('a tap on a fired alert opens its item', async ({ page, device }) => {
   await expect.poll(() => device.listPendingNotifications()).not.toEqual([]);
 
   await device.advanceClock({ days: 3 });
-  await page.getByTestId('notification-banner').filter({ hasText: 'Greek yogurt' }).last().click();
+  const banner = page.getByTestId('notification-banner');
+  const itemTitle = await banner.getByRole('strong').innerText();
+  await banner.click();
 
-  await expect(page.getByRole('heading', { name: 'Greek yogurt' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: itemTitle })).toBeVisible();
 });

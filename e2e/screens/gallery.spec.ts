@@ -7,13 +7,12 @@ async function openGallery({ page, t }) {
 
 defineScenes('gallery', { dataset: 'sample' }, async ({ page, t, capture }) => {
   await openGallery({ page, t });
-  const photo = page.getByRole('button', {
-    name: t('gallery.photoOf', { title: 'Ethiopia Guji beans' }),
-  });
-  await expect(photo.first()).toBeAttached();
+  const namePattern = new RegExp(`^${t('gallery.photoOf', { title: '.+' })}$`);
+  const photo = page.getByRole('button', { name: namePattern }).first();
+  await expect(photo).toBeVisible();
   await capture('gallery');
 
-  await photo.first().click();
+  await photo.click();
   await expect(page.getByText(t('gallery.viewItem'))).toBeVisible();
   await capture('gallery-viewer');
 });

@@ -9,6 +9,7 @@ import {
   pickFiles,
   pressDialogButton,
 } from '../support';
+import { closeSheetWith } from '../support/rows';
 
 function getButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true }).last();
@@ -100,6 +101,12 @@ defineScenes('items editor', { dataset: 'sample' }, async ({ page, t, capture, d
   await pickDate(page, addDays(toCalendarDay(Date.now()), 3));
   await capture('items-editor-filled');
 
+  await getRow(page, t('templates.fields.condition')).click();
+  const choice = page.getByRole('radio', { name: t('templates.choices.good') });
+  await expect(choice).toBeVisible();
+  await capture('items-editor-dropdown');
+  await closeSheetWith(choice);
+
   await getInput(page, t('templates.fields.supportEmail')).fill('abc');
   await getButton(page, t('common.save')).click();
   await expect(page.getByText(t('validation.invalidEmail'))).toBeInViewport();
@@ -116,4 +123,42 @@ defineScenes('items editor', { dataset: 'sample' }, async ({ page, t, capture, d
   await getButton(page, t('fields.photo.take')).click();
   await expect(page.getByText(t('errors.storageFull'))).toBeVisible();
   await capture('items-editor-disk-full');
+});
+
+defineScenes('items missing data', { dataset: 'empty' }, async ({ page, t, capture, device }) => {
+  await page.getByRole('tab', { name: t('navigation.tabs.Search') }).click();
+  await getButton(page, t('home.noItems.action')).click();
+  await expect(page.getByText(t('items.editor.noCategoriesTitle'))).toBeVisible();
+  await capture('items-editor-no-categories');
+  await getButton(page, t('common.cancel')).click();
+
+  await page.getByRole('tab', { name: t('navigation.tabs.Home') }).click();
+  await getButton(page, t('templates.names.food')).click();
+  await getButton(page, t('common.save')).click();
+  await getButton(page, t('home.noItems.action')).click();
+  await getInput(page, t('templates.fields.name')).fill('Oat milk');
+  await getRow(page, t('templates.fields.expiry')).click();
+  await pickDate(page, addDays(toCalendarDay(Date.now()), 5));
+  await getButton(page, t('fields.photo.add')).click();
+  await pickFiles(getButton(page, t('fields.photo.choose')), [await createPhotoFile(page)]);
+  await getButton(page, t('common.save')).click();
+  await expect(page.getByText(t('items.editor.created'))).toBeVisible();
+
+  await device.deleteFiles();
+  await getRow(page, 'Oat milk').click();
+  await expect(getButton(page, t('common.edit'))).toBeVisible();
+  await expect(page.getByRole('img', { name: t('common.photoMissing') })).toBeVisible();
+  await capture('items-detail-missing-photo');
+
+  // The alert fires after the menu opens, because its banner covers the header.
+  await getButton(page, t('common.more')).click();
+  await device.advanceClock({ days: 3 });
+  await getButton(page, t('common.delete')).click();
+  await page.getByRole('tab', { name: t('trash.title') }).click();
+  await getButton(page, t('trash.emptyTrash')).click();
+  await pressDialogButton(page, t('common.delete'));
+  await expect(page.getByText(t('trash.noItems'))).toBeVisible();
+  await page.getByTestId('notification-banner').click();
+  await expect(page.getByText(t('items.missing.title'))).toBeVisible();
+  await capture('items-detail-missing');
 });

@@ -99,8 +99,15 @@ defineScenes('selection', { dataset: 'sample' }, async ({ page, t, capture }) =>
   await capture('selection-deleted');
 });
 
-defineScenes('trash', { dataset: 'sample' }, async ({ page, t, capture }) => {
+defineScenes('trash', { dataset: 'sample' }, async ({ page, t, capture, device }) => {
+  await expect(getTab(page, `${t('trash.title')}, 2`)).toBeVisible();
+  await device.setDatabaseUnreadable(true);
   await getTab(page, t('trash.title')).click();
+  await expect(getButton(page, t('common.retry'))).toBeVisible();
+  await capture('trash-load-error');
+
+  await device.setDatabaseUnreadable(false);
+  await getButton(page, t('common.retry')).click();
   await expect(getCard(page, 'Baby spinach')).toBeVisible();
   await capture('trash-list');
 
