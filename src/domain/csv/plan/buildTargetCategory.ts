@@ -6,7 +6,7 @@ import { findUnusedName } from '../../uniqueText';
 import type { ColumnCheck } from './checkColumn';
 import type { CheckedPlan } from './checkPlan';
 import { hasHint } from './headerHints';
-import { isNewField } from './importPlan';
+import { isNewField, isTitleMapping } from './importPlan';
 import { computeShare, sampleCells } from './sampleCells';
 
 const DESCRIPTIVE_TYPES: FieldType[] = ['text', 'dropdown', 'tags', 'phone', 'email'];
@@ -22,21 +22,36 @@ function suitsCard({ column }: ColumnCheck): boolean {
 }
 
 /** Prefers one field that describes the item, such as its author, and one figure. */
-function suggestCardFieldIds(checks: readonly ColumnCheck[]): string[] {
-  const fields = checks.filter(suitsCard).map(check => check.field);
+function suggestCardFieldIds(checks: readonly ColumnCheck[], describingDate?: Field): string[] {
+  const fields = checks
+    .filter(suitsCard)
+    .map(check => check.field)
+    .filter(({ id }) => id !== describingDate?.id);
   const descriptiveFields = fields.filter(({ type }) => DESCRIPTIVE_TYPES.includes(type));
+  if (describingDate) descriptiveFields.unshift(describingDate);
   const figureFields = FIGURE_TYPES.flatMap(type => fields.filter(field => field.type === type));
   return [...descriptiveFields.slice(0, 1), ...figureFields, ...descriptiveFields.slice(1)]
     .slice(0, MAX_CARD_FIELD_COUNT)
     .map(field => field.id);
 }
 
+/** In a ledger or a log, many rows share a title and only the date tells them apart. */
+function hasRepeatedTitles(plan: CheckedPlan): boolean {
+  const titles = plan.checks.find(check => isTitleMapping(plan, check))?.column.cells ?? [];
+  return new Set(titles).size < titles.length / 2;
+}
+
 /** Chooses a new category's card fields and the date that its statistics use. */
-function applySuggestedFlags(fields: readonly Field[], newChecks: readonly ColumnCheck[]): Field[] {
-  const cardFieldIds = suggestCardFieldIds(newChecks);
+function applySuggestedFlags(
+  plan: CheckedPlan,
+  fields: readonly Field[],
+  newChecks: readonly ColumnCheck[],
+): Field[] {
   const statisticsDateField = fields.find(
     ({ type, label }) => type === 'date' && hasHint(label, 'statisticsDate'),
   );
+  const describingDate = hasRepeatedTitles(plan) ? statisticsDateField : undefined;
+  const cardFieldIds = suggestCardFieldIds(newChecks, describingDate);
   return fields.map(field => {
     const isShownOnCard = cardFieldIds.includes(field.id);
     return field.type === 'date' && field === statisticsDateField
@@ -84,6 +99,6 @@ export function buildTargetCategory(plan: CheckedPlan): Category {
   const fields = appendFields(baseFields, newFields);
   return {
     ...baseCategory,
-    fields: isNewCategory ? applySuggestedFlags(fields, newChecks) : fields,
+    fields: isNewCategory ? applySuggestedFlags(plan, fields, newChecks) : fields,
   };
 }

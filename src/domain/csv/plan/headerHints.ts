@@ -13,6 +13,9 @@ const HEADER_HINTS = {
   alertDate:
     /expir|\b(due|deadline|warranty|renewal|renews|best before|use by)\b|기한|만료|만기|보증|갱신|期限|期日|満了|保証/,
   phone: /\b(phone|telephone|tel|mobile|fax)\b|전화|연락처|휴대폰|電話|携帯|連絡先/,
+  classification: /^(category|(대|소)?분류|카테고리|費目|分類|大項目|カテゴリー?)$/,
+  book: /\b(isbn\d*|authors?)\b|저자|지은이|著者/,
+  ledger: /\b(payee|merchant|payment method|balance)\b|결제|잔액|가맹점|支払|残高|費目/,
   tags: /\b(tags?|labels|keywords|genres|bookshelves)$|태그|키워드|タグ|キーワード/,
 };
 

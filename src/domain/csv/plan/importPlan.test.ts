@@ -3,7 +3,7 @@ import { buildColumnText, parseText, planText } from '../../../../test/csv/csvSt
 import { buildTargetCategory } from './buildTargetCategory';
 import { checkPlan } from './checkPlan';
 import { assignField } from './importPlan';
-import { findMatchingCategory, suggestCategoryName } from './suggestCategory';
+import { findMatchingCategory, suggestCategoryIcon, suggestCategoryName } from './suggestCategory';
 
 async function planFields(text, category) {
   return buildTargetCategory(await planText(text, category)).fields;
@@ -40,6 +40,8 @@ describe('a new category', () => {
     ['Contact', ['shop@example.com'], 'email', {}],
     ['Contact', ['010-5550-0100'], 'phone', {}],
     ['Tags', ['camping, gear'], 'tags', {}],
+    ['분류', ['식비', '교통'], 'tags', {}],
+    ['Category', ['Food, drink', 'Rent'], 'text', {}],
     ['Locker', ['123', '08123'], 'text', {}],
     ['Year', ['1965'], 'text', {}],
     [
@@ -72,6 +74,12 @@ describe('a new category', () => {
     expect(listLabels(fields.filter(field => field.isShownOnCard))).toEqual(['Author', 'Price']);
   });
 
+  it('shows the date on cards when titles repeat', async () => {
+    const fields = await planFields(`Name,Shop,Date,Price${'\nLunch,Deli,2026-11-01,9'.repeat(3)}`);
+
+    expect(listLabels(fields.filter(field => field.isShownOnCard))).toEqual(['Date', 'Price']);
+  });
+
   it('counts only the first amount in totals', async () => {
     const [, ...fields] = await planFields('Name,Price,Balance\nPan,20,980');
 
@@ -95,9 +103,20 @@ describe('a new category', () => {
   it.each([
     ['home_inventory.csv', 'Home inventory'],
     ['Food 2027-01-09 (1).csv', 'Food'],
+    ['My Library - Sheet1.csv', 'My Library'],
+    ['가계부 - 시트1 (2).csv', '가계부'],
+    ['Budget - March.csv', 'Budget - March'],
     ['books.csv', 'Books (2)'],
   ])('is named after %s as %s', (fileName, expected) => {
     expect(suggestCategoryName(fileName, [buildCategory('Books')])).toBe(expected);
+  });
+
+  it.each([
+    ['book-open-page-variant', 'Title,ISBN\nDune,0441'],
+    ['wallet', '내역,결제수단\n점심,현금'],
+    [undefined, 'Name,Room\nPan,Kitchen'],
+  ])('suggests the icon %s for %j', (expected, text) => {
+    expect(suggestCategoryIcon(parseText(text).columns)).toBe(expected);
   });
 });
 

@@ -3,10 +3,17 @@ import { MAX_NAME_LENGTH } from '../../limits';
 import { cleanText, getNameKey } from '../../text';
 import { findUnusedName } from '../../uniqueText';
 import type { CsvColumn } from '../file/columns';
+import { hasHint } from './headerHints';
 import { matchFields } from './matchFields';
 
 const MIN_MATCH_COUNT = 3;
 const MIN_MATCH_SHARE = 0.75;
+/** Google Sheets appends the sheet's name to the name of a download. */
+const DEFAULT_SHEET_SUFFIX = / - (Sheet|시트|シート) ?\d+$/;
+const HINTED_ICONS = [
+  { hint: 'book', icon: 'book-open-page-variant' },
+  { hint: 'ledger', icon: 'wallet' },
+] as const;
 
 /** Turns "home_inventory 2027-01-09.csv" into "Home inventory". */
 function getFileTitle(fileName: string): string {
@@ -15,6 +22,7 @@ function getFileTitle(fileName: string): string {
       // iOS decomposes the Hangul and kana in a file name.
       .normalize('NFC')
       .replace(/([ _-]\d{4}-\d\d-\d\d)?( ?\(\d+\))?\.\w+$/, '')
+      .replace(DEFAULT_SHEET_SUFFIX, '')
       .replaceAll('_', ' '),
   );
   return title.charAt(0).toUpperCase() + title.slice(1);
@@ -40,4 +48,9 @@ export function findMatchingCategory(
     matches.find(({ category, count }) => count > 0 && getNameKey(category.name) === fileKey) ??
     matches.find(({ count }) => count >= minCount);
   return match?.category;
+}
+
+/** Returns undefined unless the headers show what kind of list the file is. */
+export function suggestCategoryIcon(columns: readonly CsvColumn[]): string | undefined {
+  return HINTED_ICONS.find(({ hint }) => columns.some(({ label }) => hasHint(label, hint)))?.icon;
 }

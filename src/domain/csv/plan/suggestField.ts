@@ -5,6 +5,7 @@ import { findCurrency } from '../cells/currencySymbols';
 import { type Notation, NOTATIONS_BY_TYPE } from '../cells/notation';
 import { parseBoolean } from '../cells/parseBoolean';
 import { parseCell } from '../cells/parseCell';
+import { splitTagList } from '../cells/tagLists';
 import type { CsvColumn } from '../file/columns';
 import { splitHeader } from '../headers';
 import { type ColumnSample, createColumnField, type FieldDefaults, getSymbol } from './columnField';
@@ -71,10 +72,18 @@ function canBeAmount({ label, texts }: ColumnSample): boolean {
   );
 }
 
+/** Statistics group by tag but not by choice, so a ledger's spending categories become tags. */
+function canBeTags({ label, cells }: CsvColumn): boolean {
+  return (
+    hasHint(label, 'tags') ||
+    (hasHint(label, 'classification') && cells.every(text => splitTagList(text).length <= 1))
+  );
+}
+
 /** Returns the types that are worth parsing the sample as, in order of precedence. */
-function listCandidateTypes({ cells }: CsvColumn, sample: ColumnSample): FieldType[] {
+function listCandidateTypes(column: CsvColumn, sample: ColumnSample): FieldType[] {
   const { label, texts } = sample;
-  const hasLeadingZero = cells.some(text => LEADING_ZERO.test(text));
+  const hasLeadingZero = column.cells.some(text => LEADING_ZERO.test(text));
   const conditions: [FieldType, boolean][] = [
     ['checkbox', canBeCheckbox(sample)],
     ['url', isTypical(texts, URL_START)],
@@ -83,7 +92,7 @@ function listCandidateTypes({ cells }: CsvColumn, sample: ColumnSample): FieldTy
     ['phone', hasHint(label, 'phone') || isTypical(texts, FORMATTED_PHONE)],
     ['amount', !hasLeadingZero && canBeAmount(sample)],
     ['number', !hasLeadingZero && !hasHint(label, 'identifier')],
-    ['tags', hasHint(label, 'tags')],
+    ['tags', canBeTags(column)],
   ];
   return conditions.filter(([, isCandidate]) => isCandidate).map(([type]) => type);
 }

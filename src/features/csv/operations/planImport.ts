@@ -3,7 +3,10 @@ import { createBlankCategory } from '../../../domain/categoryEdit';
 import type { CsvTable } from '../../../domain/csv/file/parseTable';
 import { type CheckedPlan, checkPlan } from '../../../domain/csv/plan/checkPlan';
 import { createPlan } from '../../../domain/csv/plan/importPlan';
-import { findMatchingCategory } from '../../../domain/csv/plan/suggestCategory';
+import {
+  findMatchingCategory,
+  suggestCategoryIcon,
+} from '../../../domain/csv/plan/suggestCategory';
 import type { TaskOptions } from '../../../domain/progress';
 import type { OperationContext } from '../../operationContext';
 import { getSettings } from '../../settings/operations/getSettings';
@@ -28,8 +31,10 @@ export async function planImport(
     categoryId === undefined
       ? findMatchingCategory(fileName, table.columns, categories)
       : categories.find(({ id }) => id === categoryId);
+  const blankCategory = createBlankCategory('', categories, now);
+  const icon = suggestCategoryIcon(table.columns) ?? blankCategory.icon;
   const target = {
-    baseCategory: category ?? createBlankCategory('', categories, now),
+    baseCategory: category ?? { ...blankCategory, icon },
     isNewCategory: category === undefined,
   };
   return checkPlan(createPlan(table, target, { defaultCurrency, now }), [], task);
