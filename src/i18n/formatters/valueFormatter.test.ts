@@ -16,7 +16,7 @@ it.each([
   [{ type: 'alertDate', day: '2027-03-01', offsetsDays: [3] }, 'Mar 1, 2027'],
   [{ type: 'photo', photos: [{ id: 'first' }, { id: 'second' }] }, '2 photos'],
   [{ type: 'switch', isOn: true }, 'On'],
-  [{ type: 'checkbox', isOn: false }, 'Off'],
+  [{ type: 'checkbox', isOn: false }, 'No'],
 ])('formats %j as %s', (value, expected) => {
   expect(formatValue(getDefaultConfiguration(value.type), value)).toBe(expected);
 });
@@ -45,7 +45,7 @@ it('omits the current year if today is given', () => {
 it.each([
   ['text', ''],
   ['switch', 'Off'],
-  ['checkbox', 'Off'],
+  ['checkbox', 'No'],
 ])('formats an absent %s value as %p', (type, expected) => {
   expect(formatValue(getDefaultConfiguration(type), undefined)).toBe(expected);
 });

@@ -16,7 +16,7 @@ export function createValueFormatter(
   { formatAmount, formatNumber }: NumberFormatters,
 ) {
   /**
-   * An absent `value` is "Off" for a switch or checkbox, and otherwise the empty string. If `today`
+   * An absent `value` is "Off" for a switch, "No" for a checkbox, and otherwise empty. If `today`
    * is given, a date in the same year omits the year.
    */
   return function formatValue(
@@ -25,7 +25,10 @@ export function createValueFormatter(
     today?: CalendarDay,
   ): string {
     if (!value) {
-      return field.type === 'switch' || field.type === 'checkbox' ? t('common.off') : '';
+      const { type } = field;
+      return type === 'switch' || type === 'checkbox'
+        ? formatValue(field, { type, isOn: false })
+        : '';
     }
     switch (value.type) {
       case 'text':
@@ -49,8 +52,9 @@ export function createValueFormatter(
           ? t('format.removedChoice', { choice: value.text })
           : value.text;
       case 'switch':
-      case 'checkbox':
         return t(value.isOn ? 'common.on' : 'common.off');
+      case 'checkbox':
+        return t(value.isOn ? 'common.yes' : 'common.no');
     }
   };
 }

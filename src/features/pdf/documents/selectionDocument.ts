@@ -71,6 +71,19 @@ const STYLES = html`<style>
   }
 </style>`;
 
+/** Without photos, the width that is reserved for covers holds a fourth column of values. */
+const FULL_WIDTH_STYLES = html`<style>
+  .contents {
+    margin-right: 0;
+  }
+  .contents .short {
+    width: 25%;
+  }
+  .contents .medium {
+    min-width: 50%;
+  }
+</style>`;
+
 interface SelectionContents {
   items: readonly ItemDetail[];
   /** The categories of `items`. */
@@ -123,11 +136,14 @@ export function buildSelectionDocument(
   const { t } = localization;
   const title = t('pdf.selectionTitle', { count: contents.items.length });
   const categoryNames = contents.categories.map(category => category.name);
+  const hasPhotos = contents.items.some(
+    item => listItemPhotos(getCategoryById(contents.categories, item.categoryId), item).length > 0,
+  );
   return {
     name: `${title} - ${categoryNames.join(', ')}`,
     title,
     subtitle: categoryNames.join(' · '),
-    styles: STYLES,
+    styles: html`${[STYLES, !hasPhotos && FULL_WIDTH_STYLES]}`,
     body: [
       renderCoversNotice(contents.embeddedPhotos, t),
       renderTotals(contents, localization),

@@ -60,7 +60,7 @@ describe('one item', () => {
     ['url', 'https://example.com/?a=1&b=2', 'https://example.com/?a=1&b=2'],
     ['dropdown', 'Used', 'Used (removed)'],
     ['switch', true, 'On'],
-    ['checkbox', false, 'Off'],
+    ['checkbox', false, 'No'],
   ])('prints the %s value %j as %s', async (type, value, expected) => {
     const itemIds = await insertItems([buildField('Value', type)], [{ Value: value }]);
 

@@ -21,6 +21,8 @@ export const common = {
   none: 'None',
   notSet: 'Not set',
   all: 'All',
+  yes: 'Yes',
+  no: 'No',
   on: 'On',
   off: 'Off',
   required: 'Required',

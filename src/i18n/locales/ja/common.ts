@@ -24,6 +24,8 @@ export const common: Translation<typeof english> = {
   none: 'なし',
   notSet: '未設定',
   all: 'すべて',
+  yes: 'はい',
+  no: 'いいえ',
   on: 'オン',
   off: 'オフ',
   required: '必須',

@@ -24,6 +24,8 @@ export const common: Translation<typeof english> = {
   none: '없음',
   notSet: '설정 안 함',
   all: '전체',
+  yes: '예',
+  no: '아니요',
   on: '켜짐',
   off: '꺼짐',
   required: '필수',
