@@ -1,8 +1,9 @@
 import { defineScenes, expect, pressDialogButton } from '../support';
+import { pressUntilVisible } from '../support/pressUntilVisible';
 import { chooseOption, closeSheetWith, getRow } from '../support/rows';
 
 defineScenes('move', { dataset: 'sample' }, async ({ page, t, capture }) => {
-  await getRow(page, 'Ethiopia Guji beans').click({ delay: 700 });
+  await pressUntilVisible(getRow(page, 'Ethiopia Guji beans'), getRow(page, t('selection.move')));
   await getRow(page, 'Greek yogurt', 'checkbox').click();
   await getRow(page, t('selection.move')).click();
   await expect(page.getByText(t('move.chooseTargetHint'))).toBeVisible();
@@ -38,7 +39,7 @@ defineScenes('move without a target', { dataset: 'empty' }, async ({ page, t, ca
   await page.getByRole('textbox', { name: t('templates.fields.name') }).fill('Green tea');
   await closeSheetWith(getRow(page, t('common.save')));
 
-  await getRow(page, 'Green tea').click({ delay: 700 });
+  await pressUntilVisible(getRow(page, 'Green tea'), getRow(page, t('selection.move')));
   await getRow(page, t('selection.move')).click();
   await expect(page.getByText(t('move.noTargetTitle'))).toBeVisible();
   await capture('move-no-target');

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Group } from '../../../components/lists/Group';
 import { RadioRow } from '../../../components/lists/RadioRow';
-import { toIconName } from '../../../components/primitives/Icon';
+import { toCategoryOption } from '../../../components/screens/categoryOption';
 import { MultiOptionSheet, OptionSheet } from '../../../components/screens/OptionSheet';
 import type { BackupScope } from '../../../domain/backup/backupScope';
 import { getRequired, indexById } from '../../../domain/collections';
@@ -67,11 +67,8 @@ export function ScopeGroup({ scope, onChange }: ScopeGroupProps) {
         <MultiOptionSheet
           title={t('backup.contents.categories')}
           options={categories.map(category => ({
-            value: category.id,
-            label: category.name,
+            ...toCategoryOption(category),
             detail: itemCounts && formatCount(itemCounts[category.id] ?? 0),
-            icon: toIconName(category.icon),
-            iconColor: category.color,
           }))}
           values={categoryIds}
           isRequired
@@ -82,7 +79,12 @@ export function ScopeGroup({ scope, onChange }: ScopeGroupProps) {
       {isTabSheetOpen && tabs && (
         <OptionSheet
           title={t('backup.export.tabs')}
-          options={tabs.map(({ id, name }) => ({ value: id, label: name }))}
+          options={tabs.map(({ id, name }) => ({
+            value: id,
+            label: name,
+            icon: 'filter-variant',
+            iconColor: tileColors.teal,
+          }))}
           value={tab?.id}
           onSelect={tabId => onChange({ kind: 'tab', tab: getRequired(indexById(tabs), tabId) })}
           onClose={() => setIsTabSheetOpen(false)}

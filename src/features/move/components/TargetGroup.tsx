@@ -17,16 +17,21 @@ export function TargetGroup({ plan, inventory, onChange }: TargetGroupProps) {
   const { t } = useTranslation();
   const options = useTargetOptions(inventory);
   const selectedOption = options.find(({ value }) => value === plan.targetCategory.id);
+  const title = t('move.moveTo');
+  const { name } = plan.targetCategory;
 
   return (
-    <Group footer={listTargetEffects(t, plan).join('\n')}>
+    <Group header={title} footer={listTargetEffects(t, plan).join('\n')}>
       <SelectRow
-        title={t('move.moveTo')}
+        title={name}
+        sheetTitle={title}
+        accessibilityLabel={`${title}, ${name}`}
         subtitle={selectedOption?.subtitle}
         icon={selectedOption?.icon}
         iconColor={selectedOption?.iconColor}
         options={options}
         value={plan.targetCategory.id}
+        valueLabel=""
         onChange={onChange}
       />
     </Group>

@@ -97,7 +97,7 @@ export const backup: Translation<typeof english> = {
   },
   result: {
     title: '復元が完了しました',
-    message: 'バックアップのデータをこの端末に取り込みました。',
+    message: 'データをこの端末に取り込みました。',
     unchangedTitle: 'すでに最新の状態です',
     unchangedMessage: 'バックアップに新しい内容がなかったため、何も変更していません。',
     added: '追加',

@@ -23,7 +23,7 @@ export const settings: Translation<typeof english> = {
     confirm: '短縮する',
   },
   diagnostics: '診断データ',
-  diagnosticsNote: '何も送信されません。アイテムはこの端末にのみ保存されます。',
+  diagnosticsNote: '何も送信せず、この端末にのみ保存します。',
   about: {
     title: 'Keepistについて',
     version: 'バージョン {{version}}',
