@@ -63,7 +63,7 @@ export function buildSampleStatistics(
       name: names.averageWeight,
       ...referenceField(measurements, 'weight'),
       aggregation: 'average',
-      grouping: 'week',
+      grouping: 'month',
       chart: 'line',
     },
     {

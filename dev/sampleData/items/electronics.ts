@@ -25,7 +25,7 @@ export const electronics: SampleItem[] = [
   },
   {
     title: '14-inch laptop',
-    createdDaysAgo: 142,
+    createdDaysAgo: 507,
     values: {
       price: 1249.99,
       weight: 1380,
@@ -40,7 +40,7 @@ export const electronics: SampleItem[] = [
   },
   {
     title: 'ミラーレスカメラ',
-    createdDaysAgo: 233,
+    createdDaysAgo: 598,
     currency: 'JPY',
     values: {
       price: 98800,
@@ -71,7 +71,7 @@ export const electronics: SampleItem[] = [
   },
   {
     title: '기계식 키보드',
-    createdDaysAgo: 97,
+    createdDaysAgo: 462,
     currency: 'KRW',
     values: { price: 139000, weight: 920, warrantyEnd: 268, condition: 'good' },
   },
