@@ -6,7 +6,9 @@ import { styled } from 'styled-components/native';
 
 import { getPhotoPath, getThumbnailPath } from '../../domain/photo';
 import { useServices } from '../../services/ServicesContext';
+import { spacing } from '../../theme/tokens';
 import { Icon } from '../primitives/Icon';
+import { Text } from '../primitives/Text';
 
 interface PhotoImageProps {
   photoId: string;
@@ -27,7 +29,7 @@ export function PhotoImage({ photoId, variant = 'thumbnail', label, style }: Pho
   return (
     <Frame style={style}>
       {failedPhotoId === photoId ? (
-        <MissingPhoto />
+        <MissingPhoto hasCaption={variant !== 'thumbnail'} />
       ) : (
         <Image
           source={{ uri: fileSystem.getUri(getPath(fileSystem.dataDirectory, photoId)) }}
@@ -46,11 +48,16 @@ export function PhotoImage({ photoId, variant = 'thumbnail', label, style }: Pho
   );
 }
 
-function MissingPhoto() {
+function MissingPhoto({ hasCaption }: { hasCaption: boolean }) {
   const { t } = useTranslation();
   return (
     <Placeholder accessible role="img" aria-label={t('common.photoMissing')}>
       <Icon name="image-off-outline" tone="secondary" />
+      {hasCaption && (
+        <Text variant="secondary" align="center">
+          {t('common.photoMissing')}
+        </Text>
+      )}
     </Placeholder>
   );
 }
@@ -64,4 +71,5 @@ const Placeholder = styled.View`
   flex: 1;
   align-items: center;
   justify-content: center;
+  gap: ${spacing.sm}px;
 `;
