@@ -25,7 +25,7 @@ export const fields: Translation<typeof english> = {
     daysShort: '{{days, number}}日前',
     daysBefore_other: '{{days}}日前',
     noReminder: '通知なし',
-    allPast: '選択した日時はすべて過ぎているため、通知は届きません。',
+    allPast: 'すべて過去の日時のため、通知は届きません。',
     deniedTitle: '通知がオフになっています',
     deniedMessage: 'この通知を受け取るには、Keepistの通知を許可してください。',
     openSettings: '設定を開く',
