@@ -2,6 +2,8 @@ import type { Locator, Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import { defineScenes, expect, pickDate, pressDialogButton } from '../support';
+import { pressUntilVisible } from '../support/pressUntilVisible';
+import { getRow } from '../support/rows';
 
 function getButton(page: Page, name: string): Locator {
   return page.getByRole('button', { name }).last();
@@ -97,7 +99,7 @@ defineScenes(
     await capture('statistics-tags');
     await closeSheet(getButton(page, t('common.close')));
     await scrollToTop(page.getByText(viewNames.averageWeight));
-    await capture('statistics-gaps');
+    await capture('statistics-average');
   },
 );
 
@@ -129,10 +131,9 @@ defineScenes('statistic builder', { dataset: 'sample' }, async ({ page, t, captu
 
 defineScenes('statistic without its field', { dataset: 'sample' }, async ({ page, t, capture }) => {
   await page.getByRole('tab', { name: t('navigation.tabs.Categories') }).click();
-  await page
-    .getByRole('button', { name: new RegExp(`^${t('templates.names.measurements')},`) })
-    .click({ delay: 700 });
-  await page.getByText(t('categories.editCategory')).click();
+  const editOption = page.getByText(t('categories.editCategory'));
+  await pressUntilVisible(getRow(page, t('templates.names.measurements')), editOption);
+  await editOption.click();
   await pressButton(page, `${t('templates.fields.weight')}, `);
   await pressButton(page, t('categories.field.deleteField'));
   await pressDialogButton(page, t('common.delete'));

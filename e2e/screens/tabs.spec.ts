@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import { defineScenes, expect, pressDialogButton } from '../support';
+import { pressUntilVisible } from '../support/pressUntilVisible';
 import { chooseOption, closeSheetWith, getRow } from '../support/rows';
 
 async function openManageTabs(page: Page, t: TFunction) {
@@ -66,8 +67,9 @@ defineScenes('tabs existing', { dataset: 'sample' }, async ({ page, t, viewNames
 
 defineScenes('tabs broken', { dataset: 'sample' }, async ({ page, t, viewNames, capture }) => {
   await page.getByRole('tab', { name: t('navigation.tabs.Categories') }).click();
-  await getRow(page, t('templates.names.books')).click({ delay: 700 });
-  await page.getByText(t('categories.editCategory'), { exact: true }).click();
+  const editOption = page.getByText(t('categories.editCategory'), { exact: true });
+  await pressUntilVisible(getRow(page, t('templates.names.books')), editOption);
+  await editOption.click();
   await getRow(page, t('templates.fields.status')).click();
   await getRow(page, t('categories.field.deleteField')).click();
   await pressDialogButton(page, t('common.delete'));
