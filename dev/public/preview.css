@@ -189,3 +189,24 @@ small {
 textarea {
   field-sizing: content;
 }
+
+/* A phone wraps Korean between words. */
+:root:lang(ko) {
+  word-break: keep-all;
+}
+
+/* A phone's header insets its buttons, and truncates a long title between them. */
+#root div:has(> div > [role='heading'][aria-level='1']) {
+  padding-inline: 4px;
+
+  > * {
+    min-width: fit-content;
+  }
+  > :has(> [role='heading']) {
+    min-width: 0;
+    flex-shrink: 1;
+  }
+  > :not(:empty) + :has(> [role='heading']) {
+    margin-inline: 0 !important;
+  }
+}

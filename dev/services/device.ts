@@ -1,3 +1,5 @@
+import { settingsSchema } from '../../src/domain/settings';
+import { resolveLanguage } from '../../src/i18n/resolveLanguage';
 import type {
   Clock,
   Haptics,
@@ -7,6 +9,7 @@ import type {
   SplashScreen,
 } from '../../src/services/device';
 import { addDeviceStateListener, getDeviceState } from '../deviceState';
+import { deviceLocale } from './deviceLocale';
 
 const SETTINGS_CACHE_KEY = 'settingsCache';
 
@@ -40,7 +43,12 @@ export const lifecycle: Lifecycle = {
 
 export const settingsCache: SettingsCache = {
   read: async () => localStorage.getItem(SETTINGS_CACHE_KEY),
-  write: async json => localStorage.setItem(SETTINGS_CACHE_KEY, json),
+  async write(json) {
+    localStorage.setItem(SETTINGS_CACHE_KEY, json);
+    // public/preview.css selects line-breaking rules by the document's language.
+    const { language } = settingsSchema.parse(JSON.parse(json));
+    document.documentElement.lang = resolveLanguage(language, deviceLocale.getLocaleInfo());
+  },
 };
 
 /** A desktop browser has no haptic hardware. */
