@@ -61,7 +61,7 @@ export function buildSampleStatistics(
     },
     {
       name: names.averageWeight,
-      ...referenceField(measurements, 'weight'),
+      ...referenceField(measurements, 'bodyWeight'),
       aggregation: 'average',
       grouping: 'month',
       chart: 'line',

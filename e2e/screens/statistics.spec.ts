@@ -75,7 +75,7 @@ defineScenes(
     await scrollToTop(getHeading(page, t('statistics.trend.title')));
     await capture('statistics-trend');
     await page
-      .getByRole('img', { name: t('templates.fields.weight') })
+      .getByRole('img', { name: t('templates.fields.bodyWeight') })
       .first()
       .click();
     await capture('statistics-selected-point');
@@ -134,7 +134,7 @@ defineScenes('statistic without its field', { dataset: 'sample' }, async ({ page
   const editOption = page.getByText(t('categories.editCategory'));
   await pressUntilVisible(getRow(page, t('templates.names.measurements')), editOption);
   await editOption.click();
-  await pressButton(page, `${t('templates.fields.weight')}, `);
+  await pressButton(page, `${t('templates.fields.bodyWeight')}, `);
   await pressButton(page, t('categories.field.deleteField'));
   await pressDialogButton(page, t('common.delete'));
   await closeSheet(getButton(page, t('common.save')));

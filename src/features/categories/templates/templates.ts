@@ -198,7 +198,7 @@ export const TEMPLATES: Record<TemplateId, Template> = {
     titleKey: 'name',
     fields: [
       {
-        key: 'weight',
+        key: 'bodyWeight',
         type: 'number',
         unitKey: 'kilograms',
         isShownOnCard: true,

@@ -28,6 +28,7 @@ export const templates = {
     acquisitionDate: 'Acquired on',
     author: 'Author',
     bodyFat: 'Body fat',
+    bodyWeight: 'Weight',
     boxKept: 'Box kept',
     brand: 'Brand',
     condition: 'Condition',

@@ -31,6 +31,7 @@ export const templates: Translation<typeof english> = {
     acquisitionDate: '入手日',
     author: '著者',
     bodyFat: '体脂肪率',
+    bodyWeight: '体重',
     boxKept: '箱あり',
     brand: 'ブランド',
     condition: '状態',

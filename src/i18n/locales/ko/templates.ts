@@ -31,6 +31,7 @@ export const templates: Translation<typeof english> = {
     acquisitionDate: '수집일',
     author: '저자',
     bodyFat: '체지방률',
+    bodyWeight: '체중',
     boxKept: '상자 보관',
     brand: '브랜드',
     condition: '상태',
