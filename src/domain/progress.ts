@@ -17,6 +17,12 @@ export function throwIfCancelled({ signal }: TaskOptions): void {
   }
 }
 
+/** For a step per file, whose native calls already yield. On a phone, a timer costs a frame. */
+export function reportFileProgress(task: TaskOptions, progress: Progress): void {
+  task.onProgress?.(progress);
+  throwIfCancelled(task);
+}
+
 /** Reports progress, yields to the event loop so that Cancel can be handled, and honors it. */
 export async function reportProgress(task: TaskOptions, progress: Progress): Promise<void> {
   task.onProgress?.(progress);

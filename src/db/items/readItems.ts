@@ -92,8 +92,9 @@ export async function listItemRecords(
   itemIds: readonly string[],
 ): Promise<ItemRecord[]> {
   const items = await listItems(executor, itemIds);
-  const entries = groupBy(await listItemEntries(executor, itemIds), entry => entry.itemId);
-  const changes = groupBy(await listItemChanges(executor, itemIds), change => change.itemId);
+  const storedIds = items.map(item => item.id);
+  const entries = groupBy(await listItemEntries(executor, storedIds), entry => entry.itemId);
+  const changes = groupBy(await listItemChanges(executor, storedIds), change => change.itemId);
   return items.map(item => ({
     ...item,
     entries: entries.get(item.id) ?? [],

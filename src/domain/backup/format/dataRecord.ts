@@ -7,7 +7,7 @@ import type { ItemRecord } from '../../item';
 import type { SavedTab } from '../../savedTab';
 import { categoryRecordSchema, encodeCategory } from './categoryRecord';
 import { type BackupHeader, encodeHeader, headerRecordSchema } from './headerRecord';
-import { encodeItem, itemRecordSchema } from './itemRecord';
+import { decodeItem, encodeItem, type ItemJson, itemJsonSchema } from './itemRecord';
 import { encodeStatistic, statisticRecordSchema } from './statisticRecord';
 import { encodeTab, tabRecordSchema } from './tabRecord';
 
@@ -58,6 +58,13 @@ export function decodeRecord(json: unknown): DataRecord {
     case 'customStat':
       return { kind, content: parseWithSchema(statisticRecordSchema, json) };
     case 'item':
-      return { kind, content: parseWithSchema(itemRecordSchema, json) };
+      return { kind, content: decodeItem(parseWithSchema(itemJsonSchema, json)) };
   }
+}
+
+/** Returns the items among `elements`, each of which must already have passed `decodeRecord`. */
+export function decodeCheckedItems(elements: readonly unknown[]): ItemRecord[] {
+  return (elements as Pick<DataRecord, 'kind'>[])
+    .filter((element): element is ItemJson & { kind: 'item' } => element.kind === 'item')
+    .map(decodeItem);
 }

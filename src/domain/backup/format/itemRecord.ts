@@ -3,59 +3,79 @@ import { z } from 'zod';
 import { calendarDaySchema } from '../../calendarDay';
 import { idSchema } from '../../id';
 import type { ItemRecord } from '../../item';
-import { dateTimeSchema, encodeDateTime } from './primitives';
-import { encodeValue, encodeValues, valueRecordSchema, valuesRecordSchema } from './valueRecord';
+import { dateTimeTextSchema, encodeDateTime } from './primitives';
+import {
+  decodeValue,
+  decodeValues,
+  encodeValue,
+  encodeValues,
+  valueJsonSchema,
+  valuesJsonSchema,
+} from './valueRecord';
 
 const entryRecordSchema = z.object({
   id: idSchema,
   date: calendarDaySchema,
   note: z.string(),
-  createdAt: dateTimeSchema,
-  updatedAt: dateTimeSchema,
-  values: valuesRecordSchema,
+  createdAt: dateTimeTextSchema,
+  updatedAt: dateTimeTextSchema,
+  values: valuesJsonSchema,
 });
 
 const changeRecordSchema = z.object({
   id: idSchema,
   repeatEntry: z.object({ id: idSchema, date: calendarDaySchema }).optional(),
   fieldId: idSchema,
-  changedAt: dateTimeSchema,
-  oldValue: valueRecordSchema.nullable(),
-  newValue: valueRecordSchema.nullable(),
+  changedAt: dateTimeTextSchema,
+  oldValue: valueJsonSchema.nullable(),
+  newValue: valueJsonSchema.nullable(),
 });
 
-export const itemRecordSchema = z
-  .object({
-    id: idSchema,
-    categoryId: idSchema,
-    createdAt: dateTimeSchema,
-    createdDate: calendarDaySchema,
-    updatedAt: dateTimeSchema,
-    values: valuesRecordSchema,
-    repeatEntries: z.array(entryRecordSchema),
-    changeLog: z.array(changeRecordSchema),
-  })
-  .transform((record): ItemRecord => ({
-    id: record.id,
-    categoryId: record.categoryId,
-    createdAt: record.createdAt,
-    createdDay: record.createdDate,
-    updatedAt: record.updatedAt,
-    deletedAt: null,
-    values: record.values,
-    entries: record.repeatEntries.map(({ date, ...entry }) => ({
-      ...entry,
-      itemId: record.id,
-      day: date,
-    })),
-    changes: record.changeLog.map(({ repeatEntry, ...change }) => ({
-      ...change,
-      itemId: record.id,
-      entry: repeatEntry && { id: repeatEntry.id, day: repeatEntry.date },
-    })),
-  }));
+/** Separate from `decodeItem`, because a restore reads each item twice and validates it once. */
+export const itemJsonSchema = z.object({
+  id: idSchema,
+  categoryId: idSchema,
+  createdAt: dateTimeTextSchema,
+  createdDate: calendarDaySchema,
+  updatedAt: dateTimeTextSchema,
+  values: valuesJsonSchema,
+  repeatEntries: z.array(entryRecordSchema),
+  changeLog: z.array(changeRecordSchema),
+});
 
-export function encodeItem(item: ItemRecord): z.input<typeof itemRecordSchema> {
+export type ItemJson = z.infer<typeof itemJsonSchema>;
+
+export function decodeItem(json: ItemJson): ItemRecord {
+  return {
+    id: json.id,
+    categoryId: json.categoryId,
+    createdAt: Date.parse(json.createdAt),
+    createdDay: json.createdDate,
+    updatedAt: Date.parse(json.updatedAt),
+    deletedAt: null,
+    values: decodeValues(json.values),
+    entries: json.repeatEntries.map(entry => ({
+      id: entry.id,
+      itemId: json.id,
+      day: entry.date,
+      note: entry.note,
+      createdAt: Date.parse(entry.createdAt),
+      updatedAt: Date.parse(entry.updatedAt),
+      values: decodeValues(entry.values),
+    })),
+    changes: json.changeLog.map(change => ({
+      id: change.id,
+      itemId: json.id,
+      entry: change.repeatEntry && { id: change.repeatEntry.id, day: change.repeatEntry.date },
+      fieldId: change.fieldId,
+      changedAt: Date.parse(change.changedAt),
+      oldValue: change.oldValue && decodeValue(change.oldValue),
+      newValue: change.newValue && decodeValue(change.newValue),
+    })),
+  };
+}
+
+export function encodeItem(item: ItemRecord): ItemJson {
   return {
     id: item.id,
     categoryId: item.categoryId,

@@ -3,7 +3,8 @@ import { z } from 'zod';
 // The schemas in this directory spell out every name in the file, and convert to domain types.
 // Renaming a domain property or enumeration member is then a type error, not a new format.
 
-export const dateTimeSchema = z.iso.datetime().transform(text => Date.parse(text));
+export const dateTimeTextSchema = z.iso.datetime();
+export const dateTimeSchema = dateTimeTextSchema.transform(text => Date.parse(text));
 
 export function encodeDateTime(milliseconds: number): string {
   return new Date(milliseconds).toISOString();

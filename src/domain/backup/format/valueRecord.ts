@@ -8,7 +8,7 @@ import type { FieldValue, FieldValues } from '../../fieldValue';
 import { idSchema } from '../../id';
 import {
   alertOffsetsRecordSchema,
-  dateTimeSchema,
+  dateTimeTextSchema,
   encodeDateTime,
   nonEmptyTextSchema,
 } from './primitives';
@@ -17,10 +17,10 @@ const photoRecordSchema = z.object({
   id: idSchema,
   width: z.int().positive(),
   height: z.int().positive(),
-  createdAt: dateTimeSchema,
+  createdAt: dateTimeTextSchema,
 });
 
-const shapeSchema = z.discriminatedUnion('type', [
+export const valueJsonSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal(['text', 'phone', 'email', 'url', 'dropdown']),
     valueText: nonEmptyTextSchema,
@@ -42,17 +42,17 @@ const shapeSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal(['switch', 'checkbox']), valueBool: z.boolean() }),
 ]);
 
-export const valueRecordSchema = shapeSchema.transform(decodeValue);
-export const valuesRecordSchema = z.record(idSchema, valueRecordSchema);
+export const valueRecordSchema = valueJsonSchema.transform(decodeValue);
+export const valuesJsonSchema = z.record(idSchema, valueJsonSchema);
 
-type ValueRecord = z.input<typeof valueRecordSchema>;
+type ValueRecord = z.infer<typeof valueJsonSchema>;
 
 function toScaledInteger(decimal: string, scale: number): number {
   // Adding 0 turns -0 into 0.
   return Number(`${decimal}e${scale}`) + 0;
 }
 
-function decodeValue(record: z.output<typeof shapeSchema>): FieldValue {
+export function decodeValue(record: ValueRecord): FieldValue {
   const { type } = record;
   switch (type) {
     case 'text':
@@ -80,11 +80,25 @@ function decodeValue(record: z.output<typeof shapeSchema>): FieldValue {
         offsetsDays: normalizeOffsets(record.alertOffsetsDays),
       };
     case 'photo':
-      return { type, photos: record.photos };
+      return {
+        type,
+        photos: record.photos.map(({ id, width, height, createdAt }) => ({
+          id,
+          width,
+          height,
+          createdAt: Date.parse(createdAt),
+        })),
+      };
     case 'switch':
     case 'checkbox':
       return { type, isOn: record.valueBool };
   }
+}
+
+export function decodeValues(records: Record<string, ValueRecord>): FieldValues {
+  return Object.fromEntries(
+    Object.entries(records).map(([fieldId, record]) => [fieldId, decodeValue(record)]),
+  );
 }
 
 export function encodeValue(value: FieldValue): ValueRecord {

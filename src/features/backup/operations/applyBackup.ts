@@ -2,6 +2,7 @@ import { deleteAllRecords } from '../../../db/backup/restoreRepository';
 import type { Transaction } from '../../../db/database';
 import { listAllPhotoIds } from '../../../db/photoRepository';
 import { writeSettings } from '../../../db/settingsRepository';
+import { decodeCheckedItems } from '../../../domain/backup/format/dataRecord';
 import { omitPhotos } from '../../../domain/backup/omitPhotos';
 import {
   addCount,
@@ -44,13 +45,11 @@ async function mergeRecords(
   const damagedIds = new Set(photos.damagedIds);
   const writer = await openMergeWriter(transaction, backup.definitions, now);
   let completedCount = 0;
-  await readDataRecords(context, backup.dataPath, async records => {
-    const items = records
-      .filter(record => record.kind === 'item')
-      .map(({ content }) => ({
-        ...content,
-        values: omitPhotos(content.values, photoId => damagedIds.has(photoId)),
-      }));
+  await readDataRecords(context, backup.dataPath, async elements => {
+    const items = decodeCheckedItems(elements).map(item => ({
+      ...item,
+      values: omitPhotos(item.values, photoId => damagedIds.has(photoId)),
+    }));
     await writer.mergeItems(items);
     completedCount += items.length;
     await reportProgress(task, { completedCount, totalCount: backup.counts.items });

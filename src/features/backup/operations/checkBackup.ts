@@ -1,3 +1,4 @@
+import { decodeRecord } from '../../../domain/backup/format/dataRecord';
 import { DATA_ENTRY_NAME } from '../../../domain/backup/format/entryNames';
 import type { BackupCounts } from '../../../domain/backup/format/manifest';
 import {
@@ -53,7 +54,8 @@ export async function checkBackup(
 
   const validator = createRecordValidator();
   let completedCount = 0;
-  await readDataRecords(context, dataPath, records => {
+  await readDataRecords(context, dataPath, elements => {
+    const records = elements.map(decodeRecord);
     records.forEach(validator.addRecord);
     completedCount += records.filter(record => record.kind === 'item').length;
     return reportProgress(task, { completedCount, totalCount: manifest.counts.items });

@@ -1,4 +1,3 @@
-import { type DataRecord, decodeRecord } from '../../../domain/backup/format/dataRecord';
 import { createArrayDecoder } from '../../../domain/backup/format/jsonLines';
 import type { OperationContext } from '../../operationContext';
 import { readFileChunks } from './readFileChunks';
@@ -7,11 +6,9 @@ import { readFileChunks } from './readFileChunks';
 export async function readDataRecords(
   context: OperationContext,
   path: string,
-  handleBatch: (records: DataRecord[]) => Promise<void>,
+  handleBatch: (elements: unknown[]) => Promise<void>,
 ): Promise<void> {
   const decoder = createArrayDecoder();
-  await readFileChunks(context, { path }, chunk =>
-    handleBatch(decoder.decodeChunk(chunk).map(decodeRecord)),
-  );
+  await readFileChunks(context, { path }, chunk => handleBatch(decoder.decodeChunk(chunk)));
   decoder.assertComplete();
 }

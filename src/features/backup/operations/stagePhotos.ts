@@ -10,7 +10,7 @@ import {
   getThumbnailPath,
   THUMBNAIL_LONG_SIDE,
 } from '../../../domain/photo';
-import { reportProgress, type TaskOptions } from '../../../domain/progress';
+import { reportFileProgress, type TaskOptions } from '../../../domain/progress';
 import { assertFreeSpace, runWithFreeSpace } from '../../files/operations/storage';
 import type { OperationContext } from '../../operationContext';
 import { writeResizedPhoto } from '../../photos/operations/photoFiles';
@@ -119,7 +119,7 @@ async function writeStagedFiles(
     if (await isUndamaged(context, writePhotoFiles(photoId))) {
       stagedIds.push(photoId);
     }
-    await reportProgress(task, { completedCount: index + 1, totalCount: extractedIds.length });
+    reportFileProgress(task, { completedCount: index + 1, totalCount: extractedIds.length });
   }
   await context.services.fileSystem.remove(directory.path);
   return stagedIds;

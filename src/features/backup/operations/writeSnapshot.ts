@@ -30,7 +30,7 @@ import { listPhotos } from '../../../domain/fieldValue';
 import { getItemTitle, type ItemRecord } from '../../../domain/item';
 import type { ItemSort } from '../../../domain/itemQuery';
 import { getPhotoDirectory, getPhotoFileName, getPhotoPath } from '../../../domain/photo';
-import { reportProgress, type TaskOptions } from '../../../domain/progress';
+import { reportFileProgress, reportProgress, type TaskOptions } from '../../../domain/progress';
 import { assertFreeSpace } from '../../files/operations/storage';
 import type { OperationContext } from '../../operationContext';
 import { type DataWriter, openDataWriter } from './dataWriter';
@@ -127,8 +127,7 @@ export async function writeSnapshot(
   statistics.forEach(content => writer.addRecord({ kind: 'customStat', content }));
 
   let completedCount = 0;
-  const reportItemCount = () =>
-    reportProgress(task, { completedCount, totalCount: itemIds.length });
+  const totalCount = itemIds.length;
   await forEachItemBatch(transaction, itemIds, async items => {
     for (const item of items) {
       const values = omitPhotos(item.values, photoId => missingPhotoIds.has(photoId));
@@ -136,12 +135,12 @@ export async function writeSnapshot(
       for (const { id } of listPhotos(values)) {
         const photoPath = getPhotoPath(fileSystem.dataDirectory, id);
         await copyFileToEntry(context, photoPath, directory, getPhotoEntryName(id));
-        await reportItemCount();
+        reportFileProgress(task, { completedCount, totalCount });
       }
       completedCount += 1;
     }
     await writer.flushRecords();
-    await reportItemCount();
+    await reportProgress(task, { completedCount, totalCount });
   });
   return { counts: await writer.closeData(), missingPhotoCount: missingPhotoIds.size };
 }
