@@ -61,6 +61,11 @@ export function findMatchRanges(text: string, query: string): TextRange[] {
     return [];
   }
 
+  if (PRINTABLE_ASCII.test(text)) {
+    return mergeRanges(findTermRanges(normalizeSearchText(text), terms));
+  }
+
+  // Normalizing can change a character's length, so each code unit records where it came from.
   let normalizedText = '';
   const sourceRanges: TextRange[] = [];
   for (const { 0: character, index } of text.matchAll(COMPOSED_CHARACTER)) {
@@ -69,16 +74,20 @@ export function findMatchRanges(text: string, query: string): TextRange[] {
       sourceRanges.push({ start: index, end: index + character.length });
     }
   }
+  const normalizedRanges = mergeRanges(findTermRanges(normalizedText, terms));
+  return mergeRanges(normalizedRanges.flatMap(({ start, end }) => sourceRanges.slice(start, end)));
+}
 
-  const isMatched = new Array<boolean>(normalizedText.length).fill(false);
+function findTermRanges(normalizedText: string, terms: readonly string[]): TextRange[] {
+  const ranges: TextRange[] = [];
   for (const term of terms) {
-    let index = normalizedText.indexOf(term);
-    while (index !== -1) {
-      isMatched.fill(true, index, index + term.length);
-      index = normalizedText.indexOf(term, index + term.length);
+    let start = normalizedText.indexOf(term);
+    while (start !== -1) {
+      ranges.push({ start, end: start + term.length });
+      start = normalizedText.indexOf(term, start + term.length);
     }
   }
-  return mergeRanges(sourceRanges.filter((_, index) => isMatched[index]));
+  return ranges.sort((first, second) => first.start - second.start);
 }
 
 function mergeRanges(orderedRanges: TextRange[]): TextRange[] {
@@ -86,7 +95,7 @@ function mergeRanges(orderedRanges: TextRange[]): TextRange[] {
   for (const range of orderedRanges) {
     const previousRange = mergedRanges.at(-1);
     if (previousRange && range.start <= previousRange.end) {
-      previousRange.end = range.end;
+      previousRange.end = Math.max(previousRange.end, range.end);
     } else {
       mergedRanges.push({ ...range });
     }

@@ -52,6 +52,12 @@ export function aggregateByTime(
   );
 }
 
+/** The first test is evaluated once, and skips the lookup unless a category has two tags fields. */
+const IS_FIRST_FIELD_WITH_TAG = sql`(
+  NOT EXISTS (SELECT 1 FROM field WHERE type = 'tags' GROUP BY category_id HAVING COUNT(*) > 1)
+  OR NOT EXISTS (SELECT 1 FROM item_tag AS duplicate WHERE duplicate.item_id = item_tag.item_id
+    AND duplicate.tag_key = item_tag.tag_key AND duplicate.field_id < item_tag.field_id))`;
+
 /** A value counts once for each current tag of its item, in however many fields the tag is. */
 export function aggregateByTag(
   executor: Executor,
@@ -69,9 +75,7 @@ export function aggregateByTag(
       SELECT 'tag', (SELECT name FROM tag WHERE tag.tag_key = item_tag.tag_key), currency,
         ${MERGED_AGGREGATE_COLUMNS}
       FROM item_aggregate
-      LEFT JOIN item_tag ON item_tag.item_id = item_aggregate.item_id AND NOT EXISTS (
-        SELECT 1 FROM item_tag AS duplicate WHERE duplicate.item_id = item_tag.item_id
-          AND duplicate.tag_key = item_tag.tag_key AND duplicate.field_id < item_tag.field_id)
+      LEFT JOIN item_tag ON item_tag.item_id = item_aggregate.item_id AND ${IS_FIRST_FIELD_WITH_TAG}
       GROUP BY item_tag.tag_key, currency`,
   );
 }
