@@ -4,7 +4,6 @@ const { availableParallelism } = require('node:os');
 const TRANSFORMED_PACKAGE_PREFIXES = [
   '@dr.pogodin',
   '@expo',
-  '@hookform',
   '@notifee',
   '@react-native',
   '@react-navigation',

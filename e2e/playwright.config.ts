@@ -15,6 +15,7 @@ export default defineConfig({
   expect: { timeout: 30_000 },
   projects: [
     { name: 'flows', testDir: 'flows' },
+    { name: 'timings', testDir: 'timings' },
     { name: 'screenshots', testDir: 'screens', use: { deviceScaleFactor: 2 } },
   ],
   use: {

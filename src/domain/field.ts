@@ -23,7 +23,7 @@ export const FIELD_TYPES = [
 
 export type FieldType = (typeof FIELD_TYPES)[number];
 
-export const labelSchema = createTextSchema(MAX_LABEL_LENGTH).min(1);
+const labelSchema = createTextSchema(MAX_LABEL_LENGTH).min(1);
 
 /** Checks only the form, so that stored amounts stay readable after ISO 4217 withdraws a code. */
 export const currencySchema = z.string().regex(/^[A-Z]{3}$/);
