@@ -137,6 +137,12 @@ module.exports = defineConfig([
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
   {
+    name: 'SQLite worker',
+    files: ['dev/public/sqliteWorker.js'],
+    // The preview copies this module from node_modules when it starts.
+    rules: { 'import/no-unresolved': ['error', { ignore: ['/sqlite3.mjs$'] }] },
+  },
+  {
     name: 'TypeScript',
     files: ['**/*.{ts,tsx}'],
     rules: {
