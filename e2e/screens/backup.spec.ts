@@ -6,6 +6,7 @@ import type { Page } from '@playwright/test';
 import { editEntries } from '../../test/backup/editArchive';
 import { FIXTURE_PASSWORD, getFixturePath, readFixture } from '../../test/fixtures/readFixture';
 import { defineScenes, expect, pickFiles, pressDialogButton, receiveFile } from '../support';
+import { pressUntilVisible } from '../support/pressUntilVisible';
 
 function getButton(page: Page, name: string) {
   return page.getByRole('button', { name }).last();
@@ -112,7 +113,7 @@ defineScenes('backup on a new install', { dataset: 'empty' }, async ({ page, t, 
   await capture('backup-restore-result');
 
   await getButton(page, t('backup.result.viewItems')).click();
-  await getButton(page, 'こころ').click({ delay: 700 });
+  await pressUntilVisible(getButton(page, 'こころ'), getButton(page, t('common.delete')));
   await getButton(page, t('common.delete')).click();
   await page.getByRole('tab', { name: t('navigation.tabs.Settings') }).click();
   await getButton(page, t('backup.title')).click();

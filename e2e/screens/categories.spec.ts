@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 
 import type { FieldType } from '../../src/domain/field';
 import { defineScenes, expect, pressDialogButton } from '../support';
+import { pressUntilVisible } from '../support/pressUntilVisible';
 import { closeSheetWith, getRow } from '../support/rows';
 
 async function chooseFieldType(page: Page, t: TFunction, type: FieldType) {
@@ -59,7 +60,7 @@ defineScenes('categories new', { dataset: 'empty' }, async ({ page, t, capture }
   await expect(page.getByText(t('categories.list.hint'))).toBeVisible();
   await capture('categories-created');
 
-  await getRow(page, name).click({ delay: 700 });
+  await pressUntilVisible(getRow(page, name), page.getByText(t('categories.deleteCategory')));
   await page.getByText(t('categories.deleteCategory')).click();
   await expect(page.getByRole('alertdialog')).toBeVisible();
   await capture('categories-dialog-delete');
@@ -76,8 +77,10 @@ defineScenes('categories existing', { dataset: 'sample' }, async ({ page, t, cap
   await expect(getRow(page, t('templates.names.food'))).toBeVisible();
   await capture('categories-list');
 
-  await getRow(page, t('templates.names.food')).click({ delay: 700 });
-  await expect(page.getByText(t('categories.editCategory'))).toBeVisible();
+  await pressUntilVisible(
+    getRow(page, t('templates.names.food')),
+    page.getByText(t('categories.editCategory')),
+  );
   await capture('categories-menu');
   await page.getByText(t('categories.editCategory')).click();
   await expect(getRow(page, t('templates.fields.storedIn'))).toBeVisible();

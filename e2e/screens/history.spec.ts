@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
 import { defineScenes, expect, pressDialogButton } from '../support';
+import { pressUntilVisible } from '../support/pressUntilVisible';
 
 function getButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true }).last();
@@ -51,7 +52,7 @@ defineScenes('history entries', { dataset: 'sample' }, async ({ page, t, capture
   await scrollToSection(page, t('history.title'), getRadio(page, 'EUR'));
   await capture('history-currencies');
 
-  await getRow(page, '1,249.50').click({ delay: 700 });
+  await pressUntilVisible(getRow(page, '1,249.50'), getButton(page, t('history.editor.delete')));
   await capture('history-entry-menu');
   await getButton(page, t('history.editor.delete')).click();
   await getRow(page, t('history.entries.showAll')).click();
