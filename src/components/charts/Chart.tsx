@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
@@ -30,7 +30,13 @@ interface ChartProps {
   color?: string;
 }
 
-export function Chart({ type, series, label, height = DEFAULT_HEIGHT, color }: ChartProps) {
+export const Chart = memo(function Chart({
+  type,
+  series,
+  label,
+  height = DEFAULT_HEIGHT,
+  color,
+}: ChartProps) {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const { colors } = useTheme();
@@ -92,7 +98,7 @@ export function Chart({ type, series, label, height = DEFAULT_HEIGHT, color }: C
       </Canvas>
     </Container>
   );
-}
+});
 
 const Container = styled.View`
   align-self: stretch;

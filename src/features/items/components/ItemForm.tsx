@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormField } from '../../../components/fields/FormField';
@@ -5,7 +6,7 @@ import { useFieldForm } from '../../../components/fields/useFieldForm';
 import { Group } from '../../../components/lists/Group';
 import { EditorHeader } from '../../../components/screens/EditorHeader';
 import { FormScreen } from '../../../components/screens/FormScreen';
-import { useEditor } from '../../../components/screens/useEditor';
+import { type Editor, useEditor } from '../../../components/screens/useEditor';
 import { type Category, getTitleField } from '../../../domain/category';
 import type { Field } from '../../../domain/field';
 import { type FieldDrafts, listDraftPhotos } from '../../../domain/fieldDrafts';
@@ -52,7 +53,7 @@ export function ItemForm({
     validate: (field, value) => validateItemValue(category, field, value),
   });
   const { isImporting, addPhotos, waitForImports } = usePhotoImport(form, draftFiles);
-  const editor = useEditor(form.isDirty || isImporting || Object.keys(initialDrafts).length > 0);
+  const isDirty = form.isDirty || isImporting || Object.keys(initialDrafts).length > 0;
 
   const titleFieldId = getTitleField(category).id;
   const titleKeyboard = {
@@ -61,7 +62,7 @@ export function ItemForm({
     autoFocus: !values[titleFieldId] && !initialDrafts[titleFieldId],
   };
 
-  async function handleSave() {
+  async function handleSave(editor: Editor) {
     if (!(await waitForImports())) return;
     await form.submit(async newValues => {
       const itemId = await draftFiles.commitPhotos(() => onSave(newValues));
@@ -96,10 +97,27 @@ export function ItemForm({
   }
 
   return (
-    <FormScreen submitCount={editor.submitCount}>
-      <EditorHeader editor={editor} title={title} onSave={handleSave} />
+    <EditorFrame title={title} isDirty={isDirty} onSave={handleSave}>
       <CategoryRow category={category} onChange={onCategoryChange && handleCategoryChange} />
       <Group>{category.fields.map(renderField)}</Group>
+    </EditorFrame>
+  );
+}
+
+interface EditorFrameProps {
+  title: string;
+  isDirty: boolean;
+  onSave: (editor: Editor) => Promise<void>;
+  children: ReactNode;
+}
+
+/** Holds the saving state, so that its changes do not render the fields again. */
+function EditorFrame({ title, isDirty, onSave, children }: EditorFrameProps) {
+  const editor = useEditor(isDirty);
+  return (
+    <FormScreen submitCount={editor.submitCount}>
+      <EditorHeader editor={editor} title={title} onSave={() => onSave(editor)} />
+      {children}
     </FormScreen>
   );
 }

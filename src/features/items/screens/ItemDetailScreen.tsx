@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { PhotoCarousel } from '../../../components/photos/PhotoCarousel';
 import { Header } from '../../../components/screens/Header';
 import { ScrollScreen } from '../../../components/screens/Screen';
@@ -19,7 +21,8 @@ export function ItemDetailScreen({ route }: ScreenProps<'ItemDetail'>) {
   );
 }
 
-function ItemDetailContent({ item, category }: LoadedItem) {
+// Memoized, because the loader also renders when a refetch starts.
+const ItemDetailContent = memo(function ItemDetailContent({ item, category }: LoadedItem) {
   const headerActions = useItemHeaderActions(item, category);
   const { isHeadingVisible, handleHeadingLayout, handleScroll } = useHeadingVisibility();
   const photos = listItemPhotos(category, item);
@@ -39,4 +42,4 @@ function ItemDetailContent({ item, category }: LoadedItem) {
       <HistorySection item={item} category={category} />
     </ScrollScreen>
   );
-}
+});

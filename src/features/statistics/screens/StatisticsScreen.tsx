@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
@@ -9,12 +10,9 @@ import { QueryContent } from '../../../components/states/QueryContent';
 import type { ScreenProps } from '../../../navigation/types';
 import { useCategories } from '../../../store/useCategories';
 import { usePdfExport } from '../../pdf/hooks/usePdfExport';
-import { ActivitySection, ActivityTiles } from '../components/Activity';
-import { CustomStatisticsSection } from '../components/CustomStatisticsSection';
 import { NoItemsState } from '../components/NoItemsState';
 import { PeriodSelector } from '../components/PeriodSelector';
-import { TotalsSection } from '../components/TotalsSection';
-import { TrendSection } from '../components/TrendSection';
+import { ReportSections } from '../components/ReportSections';
 import { useScrollToAddedStatistic } from '../hooks/useScrollToAddedStatistic';
 import { useStatistics } from '../hooks/useStatistics';
 
@@ -29,9 +27,10 @@ export function StatisticsScreen({ navigation }: ScreenProps<'Statistics'>) {
     reportQuery.data?.customStatistics.map(({ statistic }) => statistic.id),
   );
 
-  function openBuilder() {
-    navigation.navigate('StatisticBuilder', { period });
-  }
+  const openBuilder = useCallback(
+    () => navigation.navigate('StatisticBuilder', { period }),
+    [navigation, period],
+  );
 
   const headerActions: HeaderAction[] = [
     {
@@ -55,19 +54,16 @@ export function StatisticsScreen({ navigation }: ScreenProps<'Statistics'>) {
           {report => (
             <>
               {report.hasItems ? (
-                <>
-                  <PeriodSelector period={period} onChange={selectPeriod} />
-                  <ActivityTiles report={report} />
-                  <TotalsSection report={report} />
-                  <TrendSection report={report} selection={trendSelection} onChange={selectTrend} />
-                  <ActivitySection report={report} />
-                </>
+                <PeriodSelector period={period} onChange={selectPeriod} />
               ) : (
                 <NoItemsState />
               )}
-              {(report.hasItems || report.customStatistics.length > 0) && (
-                <CustomStatisticsSection report={report} onCreate={openBuilder} />
-              )}
+              <ReportSections
+                report={report}
+                trendSelection={trendSelection}
+                onTrendChange={selectTrend}
+                onCreateStatistic={openBuilder}
+              />
             </>
           )}
         </QueryContent>
