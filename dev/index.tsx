@@ -6,6 +6,7 @@ import { createRoot } from 'react-dom/client';
 import { App } from '../src/App';
 import { loadFonts } from './loadFonts';
 import { applyThemeVariables } from './shell/applyThemeVariables';
+import { markHeaders } from './shell/markHeaders';
 import { MessagePage } from './shell/MessagePage';
 import { NotificationBanners } from './shell/NotificationBanners';
 import { PhoneFrame } from './shell/PhoneFrame';
@@ -41,6 +42,7 @@ async function renderPreview(): Promise<void> {
   const query = window.location.search;
   window.history.replaceState(null, '', '/');
   applyThemeVariables();
+  markHeaders();
 
   const root = createRoot(document.getElementById('root') as HTMLElement);
   try {

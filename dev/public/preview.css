@@ -196,17 +196,17 @@ textarea {
 }
 
 /* A phone's header insets its buttons, and truncates a long title between them. */
-#root div:has(> div > [role='heading'][aria-level='1']) {
+#root [data-header] {
   padding-inline: 4px;
 
   > * {
     min-width: fit-content;
   }
-  > :has(> [role='heading']) {
+  > :nth-child(2) {
     min-width: 0;
     flex-shrink: 1;
   }
-  > :not(:empty) + :has(> [role='heading']) {
+  > :not(:empty) + :nth-child(2) {
     margin-inline: 0 !important;
   }
 }
