@@ -25,7 +25,10 @@ export const COVER_PHOTO_ID = sql`(SELECT photo.uuid FROM photo JOIN field ON fi
   WHERE photo.item_id = item.id ORDER BY field.sort_order, photo.sort_order LIMIT 1)`;
 
 function buildListedSql({ filter, sort }: ItemQuery): Sql {
-  return sql`WITH listed AS (
+  // Materialized, conditions are evaluated once for a page and its count. Inlined, a list without
+  // conditions is read in index order.
+  const hint = filter.kind === 'conditions' ? sql`MATERIALIZED` : sql`NOT MATERIALIZED`;
+  return sql`WITH listed AS ${hint} (
     SELECT item.id AS itemRowId, ${buildSortKeySql(sort)} AS sortKey
     FROM ${buildFilterSql(filter)} AS item)`;
 }
@@ -38,8 +41,6 @@ export async function getItemPage(
   pageSize: number,
 ): Promise<ItemPage> {
   const { filter, sort } = query;
-  // Used twice, `listed` is materialized, so conditions are evaluated once. Used once, it is
-  // inlined, so a list without conditions is read in index order.
   const countSql =
     filter.kind === 'conditions' ? sql`(SELECT COUNT(*) FROM listed)` : buildCountSql(filter);
   const rows = await executor.execute<SummaryRow>(
