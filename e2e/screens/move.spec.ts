@@ -17,7 +17,7 @@ defineScenes('move', { dataset: 'sample' }, async ({ page, t, capture }) => {
   await getRow(page, t('templates.fields.weight')).click();
   await expect(page.getByText(t('move.destination.newField'))).toBeVisible();
   await capture('move-destination');
-  await closeSheetWith(getRow(page, t('templates.fields.weight'), 'radio'));
+  await closeSheetWith(getRow(page, t('templates.fields.bodyWeight'), 'radio'));
   await chooseOption(page, t('templates.fields.shop'), t('move.destination.drop'));
   await getRow(page, t('move.moveTo')).scrollIntoViewIfNeeded();
   await capture('move-warnings');

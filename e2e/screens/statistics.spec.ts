@@ -46,6 +46,7 @@ defineScenes(
   async ({ page, t, viewNames, capture }) => {
     await openStatistics(page, t);
     await expect(getHeading(page, t('statistics.totals.title'))).toBeVisible();
+    await expect(page.getByRole('heading', { name: t('statistics.trend.title') })).toBeVisible();
     await capture('statistics');
 
     await chooseOption(page, t('statistics.period.units.month'));
