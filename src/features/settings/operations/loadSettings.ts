@@ -4,7 +4,10 @@ import type { OperationContext } from '../../operationContext';
 import { cacheSettings } from './cacheSettings';
 import { getSettings } from './getSettings';
 
-/** Runs at launch. The first launch stores the defaults, so that travel keeps the currency. */
+/**
+ * Runs at launch and after each write to the settings. The first launch stores the defaults, so
+ * that a later region change keeps `defaultCurrency`.
+ */
 export async function loadSettings(context: OperationContext): Promise<Settings> {
   const settings = await getSettings(context);
   const { defaultCurrency } = await readStoredSettings(context.database);
