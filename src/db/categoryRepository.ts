@@ -2,7 +2,7 @@ import { type Category, getCategoryById } from '../domain/category';
 import type { Field } from '../domain/field';
 import type { Executor, Transaction } from './database';
 import { upsertRows } from './insertRows';
-import { selectRowIds } from './rowIds';
+import { loadDefinitionRowIds } from './rowIds';
 import { getNextSortOrder } from './sortOrder';
 import { buildListSql, sql } from './sql';
 
@@ -83,10 +83,7 @@ export async function writeCategory(transaction: Transaction, category: Category
     },
     ['sort_order'],
   );
-  const getRowId = await selectRowIds(
-    transaction,
-    sql`SELECT uuid, id FROM category WHERE uuid = ${id}`,
-  );
+  const getRowId = await loadDefinitionRowIds(transaction, [id]);
   await writeFields(transaction, getRowId(id), category.fields);
 }
 

@@ -1,7 +1,8 @@
 import type { ValueChange } from '../domain/item';
 import type { Executor, Transaction } from './database';
 import { insertRows } from './insertRows';
-import { buildRowIdListSql, buildRowIdSql, loadItemRowIds } from './rowIds';
+import { type HistoryOwners, loadHistoryOwners } from './items/historyOwners';
+import { buildRowIdListSql, buildRowIdSql } from './rowIds';
 import { type Sql, sql } from './sql';
 
 export interface ChangeFilter {
@@ -82,17 +83,21 @@ export async function insertChanges(
   transaction: Transaction,
   changes: readonly ValueChange[],
 ): Promise<void> {
-  const getRowId = await loadItemRowIds(
-    transaction,
-    changes.map(change => change.itemId),
-  );
-  await insertRows(transaction, {
+  await insertChangeRows(transaction, changes, await loadHistoryOwners(transaction, changes));
+}
+
+export function insertChangeRows(
+  transaction: Transaction,
+  changes: readonly ValueChange[],
+  { getItem, getFieldRowId }: HistoryOwners,
+): Promise<void> {
+  return insertRows(transaction, {
     table: 'change_log',
     columns: ['uuid', 'item_id', 'field_id', 'entry', 'old_value', 'new_value', 'changed_at'],
     rows: changes.map(change => [
       change.id,
-      getRowId(change.itemId),
-      getRowId(change.fieldId),
+      getItem(change.itemId).itemRowId,
+      getFieldRowId(change.fieldId),
       change.entry ? JSON.stringify(change.entry) : null,
       JSON.stringify(change.oldValue),
       JSON.stringify(change.newValue),

@@ -33,7 +33,7 @@ export async function renameStoredChoices(
 
   await transaction.execute(
     sql`UPDATE item SET updated_at = ${now}
-      WHERE id IN (SELECT item_id FROM field_value WHERE ${isFieldRow} AND ${isRenamed})`,
+      WHERE id IN (SELECT item_id FROM own_value WHERE ${isFieldRow} AND ${isRenamed})`,
   );
   await transaction.execute(
     sql`UPDATE repeat_entry SET updated_at = ${now}

@@ -71,6 +71,15 @@ export function createDatabase(connection: SqlConnection): Database {
   };
 }
 
+/** Runs a statement that always returns one row. */
+export async function selectRow<Row>(executor: Executor, statement: Sql): Promise<Row> {
+  const [row] = await executor.execute<Row>(statement);
+  if (!row) {
+    throw new Error(`Expected a row from: ${statement.text}`);
+  }
+  return row;
+}
+
 /** Runs a statement that returns one row with a `count` column. */
 export async function selectCount(executor: Executor, statement: Sql): Promise<number> {
   const [row] = await executor.execute<{ count: number }>(statement);

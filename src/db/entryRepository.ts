@@ -1,18 +1,10 @@
-import type { LatestEntryValue } from '../domain/currentValues';
+import type { DatedValues } from '../domain/currentValues';
 import { AppError } from '../domain/errors';
 import type { RepeatEntry } from '../domain/item';
 import { type Executor, selectCount, type Transaction } from './database';
-import { insertSparseRows, upsertRows } from './insertRows';
-import { buildRowIdListSql, buildRowIdSql, loadItemRowIds, selectRowIds } from './rowIds';
+import { buildRowIdListSql, buildRowIdSql } from './rowIds';
 import { buildListSql, type Sql, sql } from './sql';
-import {
-  decodeValue,
-  decodeValues,
-  encodeValue,
-  listColumnValues,
-  VALUE_COLUMNS,
-  VALUE_TUPLE,
-} from './valueColumns';
+import { decodeValues, VALUE_TUPLE } from './valueColumns';
 
 export type EntryCursor = Pick<RepeatEntry, 'id' | 'day' | 'createdAt'>;
 
@@ -78,18 +70,17 @@ export function countItemEntries(executor: Executor, itemId: string): Promise<nu
   );
 }
 
-/** Takes one index lookup per repeatable field, however many entries an item has. */
-export async function listLatestEntryValues(
+/**
+ * For each repeatable field, returns the latest entry that has a value for it, with only that value.
+ * It takes one index lookup per field, however many entries an item has.
+ */
+export async function listLatestEntries(
   executor: Executor,
   itemIds: readonly string[],
-): Promise<(LatestEntryValue & { itemId: string })[]> {
-  const rows = await executor.execute<{
-    itemId: string;
-    entryId: string;
-    day: string;
-    valueJson: string;
-  }>(
-    sql`SELECT item.uuid AS itemId, entry.uuid AS entryId, entry.day, ${VALUE_TUPLE} AS valueJson
+): Promise<DatedValues[]> {
+  const rows = await executor.execute<Omit<DatedValues, 'values'> & { valuesJson: string }>(
+    sql`SELECT entry.uuid AS id, item.uuid AS itemId, entry.day, entry.created_at AS createdAt,
+        json_array(${VALUE_TUPLE}) AS valuesJson
       FROM item
       CROSS JOIN field ON field.category_id = item.category_id AND field.is_repeatable
       CROSS JOIN repeat_entry AS entry ON entry.id = (
@@ -99,54 +90,7 @@ export async function listLatestEntryValues(
       CROSS JOIN repeat_entry_value ON entry_id = entry.id AND field_id = field.id
       WHERE item.uuid IN ${buildListSql(itemIds)}`,
   );
-  return rows.map(({ valueJson, ...row }) => ({ ...row, ...decodeValue(valueJson) }));
-}
-
-/** Inserts or replaces entries. Follow it with `writeItems`, which updates current values. */
-export async function writeEntries(
-  transaction: Transaction,
-  entries: readonly RepeatEntry[],
-): Promise<void> {
-  const entryIds = entries.map(entry => entry.id);
-  const getRowId = await loadItemRowIds(
-    transaction,
-    entries.map(entry => entry.itemId),
-  );
-  await upsertRows(transaction, {
-    table: 'repeat_entry',
-    columns: ['uuid', 'item_id', 'day', 'note', 'created_at', 'updated_at'],
-    rows: entries.map(entry => [
-      entry.id,
-      getRowId(entry.itemId),
-      entry.day,
-      entry.note,
-      entry.createdAt,
-      entry.updatedAt,
-    ]),
-  });
-
-  const getEntryRowId = await selectRowIds(
-    transaction,
-    sql`SELECT uuid, id FROM repeat_entry WHERE uuid IN ${buildListSql(entryIds)}`,
-  );
-  await transaction.execute(
-    sql`DELETE FROM repeat_entry_value
-      WHERE entry_id IN ${buildListSql(entryIds.map(getEntryRowId))}`,
-  );
-  await insertSparseRows(transaction, {
-    table: 'repeat_entry_value',
-    columns: ['entry_id', 'field_id', 'item_id', 'day', 'created_at', ...VALUE_COLUMNS],
-    rows: entries.flatMap(entry =>
-      listColumnValues(entry.values).map(([fieldId, value]) => [
-        getEntryRowId(entry.id),
-        getRowId(fieldId),
-        getRowId(entry.itemId),
-        entry.day,
-        entry.createdAt,
-        ...encodeValue(value),
-      ]),
-    ),
-  });
+  return rows.map(({ valuesJson, ...entry }) => ({ ...entry, values: decodeValues(valuesJson) }));
 }
 
 /** Follow it with `writeItems`, which updates current values. */

@@ -3,7 +3,7 @@ import { buildRowIdListSql, buildRowIdSql } from './rowIds';
 import { buildListSql, type Sql, sql } from './sql';
 
 /**
- * Selects a field's rows in a table that has `item_id` and `field_id`. Those tables are indexed by
+ * Selects a field's rows in a table that has `item_id` and `field_id`. Most of them are indexed by
  * item, so the test of `item_id` avoids a scan of other categories.
  */
 export function buildFieldRowsSql(fieldId: string): Sql {
@@ -19,7 +19,7 @@ export function countFieldValues(executor: Executor, fieldId: string): Promise<n
   const isFieldRow = buildFieldRowsSql(fieldId);
   return selectCount(
     executor,
-    sql`SELECT (SELECT COUNT(*) FROM field_value WHERE ${isFieldRow} AND value_bool IS NOT 0)
+    sql`SELECT (SELECT COUNT(*) FROM own_value WHERE ${isFieldRow} AND value_bool IS NOT 0)
       + (SELECT COUNT(*) FROM repeat_entry_value WHERE ${isFieldRow})
       + (SELECT COUNT(*) FROM photo WHERE ${isFieldRow}) AS count`,
   );

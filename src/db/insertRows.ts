@@ -1,4 +1,4 @@
-import { groupBy, splitIntoBatches } from '../domain/collections';
+import { concatenateArrays, groupBy, splitIntoBatches } from '../domain/collections';
 import type { SqlValue } from '../services/sqlite';
 import type { Transaction } from './database';
 
@@ -21,8 +21,7 @@ export async function insertRows(
     const placeholders = batch.map(() => rowPlaceholders).join(',');
     await transaction.execute({
       text: `INSERT INTO ${table} (${columns.join(',')}) VALUES ${placeholders} ${conflictClause}`,
-      // concat copies whole rows; flat() tests each value and slows a bulk write.
-      parameters: new Array<SqlValue>().concat(...batch),
+      parameters: concatenateArrays(batch),
     });
   }
 }

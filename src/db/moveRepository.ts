@@ -1,5 +1,6 @@
 import type { CategoryContent, FieldContent, MoveInventory } from '../domain/move/moveInventory';
 import { type Executor, selectIds } from './database';
+import { buildItemValuesSql } from './items/valueRows';
 import { buildRowIdListSql, buildRowIdSql } from './rowIds';
 import { buildListSql, sql } from './sql';
 
@@ -40,8 +41,8 @@ async function getFieldContents(
   >(
     sql`WITH selected_item AS MATERIALIZED ${buildRowIdListSql('item', itemIds)},
       content (field_id, kind, count, text) AS (
-        SELECT field_id, 'value', 1, value_text FROM field_value
-          WHERE item_id IN selected_item AND value_bool IS NOT 0
+        SELECT field_id, 'value', 1, value_text FROM own_value
+          WHERE ${buildItemValuesSql(sql`selected_item`)} AND value_bool IS NOT 0
         UNION ALL SELECT field_id, 'photos', COUNT(*), NULL FROM photo
           WHERE item_id IN selected_item GROUP BY item_id, field_id
         UNION ALL SELECT field_id, 'entryValue', 1, value_text FROM repeat_entry_value

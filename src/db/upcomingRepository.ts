@@ -1,5 +1,6 @@
 import type { UpcomingDate, UpcomingRange } from '../domain/upcoming';
 import { type Executor, selectCount } from './database';
+import { IS_ITEM_ACTIVE } from './lists/filterSql';
 import { COVER_PHOTO_ID } from './lists/itemListRepository';
 import { type Sql, sql } from './sql';
 
@@ -7,7 +8,7 @@ type UpcomingRow = Omit<UpcomingDate, 'value'> & { day: string; offsetsJson: str
 
 function buildRangeSql({ firstDay, lastDay }: UpcomingRange): Sql {
   return sql`value_day BETWEEN ${firstDay} AND ${lastDay} AND value_list IS NOT NULL
-    AND item_id NOT IN (SELECT id FROM item WHERE deleted_at IS NOT NULL)`;
+    AND ${IS_ITEM_ACTIVE}`;
 }
 
 export function countAlertDates(executor: Executor, range: UpcomingRange): Promise<number> {

@@ -15,6 +15,14 @@ export const VALUE_COLUMNS = [
   'value_list',
 ] as const;
 
+/** The columns of an item that its numbers repeat. A trigger updates the copies. */
+export const ITEM_COPY_COLUMNS = ['item_tag_keys', 'item_deleted_at'] as const;
+
+export interface ItemCopy {
+  tagKeysJson: string;
+  deletedAt: number | null;
+}
+
 /** Selects a value as JSON. The query must join `field` and one table that has `VALUE_COLUMNS`. */
 export const VALUE_TUPLE = createRawSql(
   `json_array(field.uuid, field.type, ${VALUE_COLUMNS.join(', ')})`,
@@ -38,7 +46,7 @@ export function listColumnValues(values: FieldValues): [fieldId: string, value: 
   );
 }
 
-export function encodeValue(value: ColumnValue): SqlValue[] {
+export function encodeValue(value: FieldValue): SqlValue[] {
   return [
     'text' in value ? value.text : null,
     'scaled' in value ? value.scaled : null,
@@ -49,7 +57,11 @@ export function encodeValue(value: ColumnValue): SqlValue[] {
   ];
 }
 
-function encodeList(value: ColumnValue): string | null {
+export function encodeItemCopy(value: FieldValue, item: ItemCopy): SqlValue[] {
+  return 'scaled' in value ? [item.tagKeysJson, item.deletedAt] : [null, null];
+}
+
+function encodeList(value: FieldValue): string | null {
   if (value.type === 'tags') {
     return JSON.stringify(value.tags);
   }

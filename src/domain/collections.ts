@@ -31,6 +31,27 @@ export function getRequired<Key, Value>(map: ReadonlyMap<Key, Value>, key: Key):
   return value;
 }
 
+/** Several times faster than `Object.fromEntries`, which matters for the values of many items. */
+export function mapProperties<Input, Output>(
+  record: Record<string, Input>,
+  mapValue: (value: Input) => Output,
+): Record<string, Output> {
+  const result: Record<string, Output> = {};
+  for (const key of Object.keys(record)) {
+    result[key] = mapValue(record[key] as Input);
+  }
+  return result;
+}
+
+/** Like `flat()`, which tests each element and so slows a bulk write. */
+export function concatenateArrays<Element>(arrays: readonly (readonly Element[])[]): Element[] {
+  const elements: Element[] = [];
+  for (const array of arrays) {
+    for (const element of array) elements.push(element);
+  }
+  return elements;
+}
+
 export function splitIntoBatches<Element>(
   elements: readonly Element[],
   batchSize: number,

@@ -35,7 +35,8 @@ export type ValueOfType<Type extends FieldType> = FieldValue & { type: Type };
 export type FieldValues = Record<string, FieldValue>;
 
 export function listPhotos(values: FieldValues): Photo[] {
-  return Object.values(values).flatMap(value => (value.type === 'photo' ? value.photos : []));
+  const photoValues = Object.values(values).filter(value => value.type === 'photo');
+  return photoValues.flatMap(value => value.photos);
 }
 
 /** Returns a copy of `values` in which the field has `value`, or is empty if that is null. */

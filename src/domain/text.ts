@@ -6,7 +6,7 @@ export interface TextRange {
   end: number;
 }
 
-const PRINTABLE_ASCII = /^[ -~]*$/;
+const ASCII_TEXT = /^[ -~\n]*$/;
 const LATIN_ACCENTS = /[\u0300-\u036f]/g;
 const KATAKANA = /[\u30a1-\u30f6\u30fd\u30fe]/g;
 const KATAKANA_TO_HIRAGANA_OFFSET = -0x60;
@@ -36,7 +36,7 @@ export function getNameKey(name: string): string {
 /** Folds case, width, Latin accents and katakana. Voicing marks and Hangul syllables stay. */
 export function normalizeSearchText(text: string): string {
   // Hermes implements `normalize` with a platform call, which is slow on Android.
-  if (PRINTABLE_ASCII.test(text)) {
+  if (ASCII_TEXT.test(text)) {
     return text.toLowerCase();
   }
   return text
@@ -61,7 +61,7 @@ export function findMatchRanges(text: string, query: string): TextRange[] {
     return [];
   }
 
-  if (PRINTABLE_ASCII.test(text)) {
+  if (ASCII_TEXT.test(text)) {
     return mergeRanges(findTermRanges(normalizeSearchText(text), terms));
   }
 

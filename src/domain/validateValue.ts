@@ -48,7 +48,7 @@ export function validateValue(value: FieldValue): ValidationIssue | null {
     case 'amount':
       return (
         checkRule(value.scaled >= 0, 'negativeAmount') ??
-        checkRule(currencySchema.safeParse(value.currency).success, 'invalidCurrency')
+        checkRule(currencySchema.validate(value.currency), 'invalidCurrency')
       );
     case 'date':
     case 'alertDate':

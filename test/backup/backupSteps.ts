@@ -97,6 +97,10 @@ export async function readStoredData({ database, services: { fileSystem } }: Tes
   };
 }
 
+export function readSchema({ database }: TestContext) {
+  return database.execute(sql`SELECT name, sql FROM sqlite_schema ORDER BY name`);
+}
+
 export function listStagingFiles({ services: { fileSystem } }: TestContext): string[] {
   return fileSystem.listFiles(`${fileSystem.cacheDirectory}/staging`);
 }

@@ -49,7 +49,8 @@ function sortLines(text: string): string[] {
 /** Covers the search text and the derived columns of the item table. */
 export async function assertItemRows({ database }: TestContext, state: StoredState) {
   const rows = await database.execute<{ text: string; digits: string }>(
-    sql`SELECT title, alert_day AS alertDay, search_text AS text, phone_digits AS digits
+    sql`SELECT title, alert_day AS alertDay, tag_keys AS tagKeys, search_text AS text,
+        phone_digits AS digits
       FROM item JOIN item_search ON item_id = item.id ORDER BY item.id`,
   );
 
@@ -58,8 +59,10 @@ export async function assertItemRows({ database }: TestContext, state: StoredSta
     const texts = values.flatMap(listTexts);
     const phoneValues = values.filter(value => value.type === 'phone');
     const alertDays = values.flatMap(value => (value.type === 'alertDate' ? value.day : []));
+    const tags = values.flatMap(value => (value.type === 'tags' ? value.tags : []));
     return {
       title: texts[0],
+      tagKeys: JSON.stringify([...new Set(tags.map(getTagKey))].sort()),
       alertDay: alertDays.sort()[0] ?? null,
       text: sortLines(normalizeSearchText(texts.join('\n'))),
       digits: sortLines(phoneValues.map(getMatchKey).join('\n')),

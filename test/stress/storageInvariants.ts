@@ -15,7 +15,7 @@ async function listTablesWithColumn({ database }: TestContext, column: string) {
   return rows.map(row => row.name);
 }
 
-/** Also covers the references that have no foreign key. */
+/** Also covers the references that have no foreign key, and the columns copied from their owner. */
 export async function assertNoDanglingRows(context: TestContext) {
   const fieldTables = await listTablesWithColumn(context, 'field_id');
   const itemTables = await listTablesWithColumn(context, 'item_id');
@@ -23,6 +23,11 @@ export async function assertNoDanglingRows(context: TestContext) {
     'PRAGMA foreign_key_check',
     `SELECT * FROM repeat_entry_value WHERE (entry_id, item_id, day, created_at)
       NOT IN (SELECT id, item_id, day, created_at FROM repeat_entry)`,
+    ...['field_value', 'repeat_entry_value'].map(
+      table => `SELECT item_id, field_id FROM ${table} JOIN item ON item.id = item_id
+        WHERE value_number IS NOT NULL
+          AND (item_tag_keys, item_deleted_at) IS NOT (tag_keys, deleted_at)`,
+    ),
     ...itemTables.map(table =>
       fieldTables.includes(table)
         ? `SELECT * FROM ${table} WHERE (item_id, field_id)

@@ -1,8 +1,7 @@
 import { AppError } from '../../domain/errors';
-import { listPhotos } from '../../domain/fieldValue';
 import type { ItemRecord } from '../../domain/item';
 import { type Executor, selectCount, type Transaction } from '../database';
-import { buildRowIdListSql } from '../rowIds';
+import { writeItemRecords } from '../items/writeItems';
 import { buildListSql, createRawSql, sql } from '../sql';
 
 /** What Replace all removes. `items` and `photos` include those in Trash. */
@@ -33,54 +32,63 @@ export async function hasScheduledAlerts(executor: Executor): Promise<boolean> {
   return rows.length > 0;
 }
 
-/** Their rows would cascade too, but emptying a whole table is several times faster. */
-const LARGE_CHILD_TABLES = [
+/** The largest tables, children first: emptying a table is several times faster than a cascade. */
+const ITEM_TABLES = [
   'repeat_entry_value',
   'repeat_entry',
   'change_log',
   'field_value',
-  'current_value',
   'item_search',
   'item_tag',
+  'item',
 ];
 
 /** Deletes everything except the settings. */
 export async function deleteAllRecords(transaction: Transaction): Promise<void> {
-  for (const table of [
-    ...LARGE_CHILD_TABLES,
-    'item',
-    'category',
-    'saved_tab',
-    'custom_statistic',
-  ]) {
+  for (const table of [...ITEM_TABLES, 'category', 'saved_tab', 'custom_statistic']) {
     await transaction.execute(sql`DELETE FROM ${createRawSql(table)}`);
   }
 }
 
 /**
- * Rejects if two items would own one entry, change or photo. The database answers for the earlier
- * batches, because a set of every such id would not fit in bounded memory.
+ * If no item is stored, builds the items' indexes after `insertItems`, which is faster than row by
+ * row. After a rejection, the rollback brings them back.
  */
-export async function assertUniqueChildIds(
-  executor: Executor,
+export async function runBulkInsert<Result>(
+  transaction: Transaction,
+  insertItems: () => Promise<Result>,
+): Promise<Result> {
+  // The index of a constraint has no SQL text, and stays.
+  const indexes = await transaction.execute<{ name: string; definition: string }>(
+    sql`SELECT name, sql AS definition FROM sqlite_schema
+      WHERE type = 'index' AND sql IS NOT NULL AND tbl_name IN ${buildListSql(ITEM_TABLES)}
+        AND NOT EXISTS (SELECT 1 FROM item)`,
+  );
+  for (const { name } of indexes) {
+    await transaction.execute(createRawSql(`DROP INDEX ${name}`));
+  }
+  const result = await insertItems();
+  for (const { definition } of indexes) {
+    await transaction.execute(createRawSql(definition));
+  }
+  return result;
+}
+
+const SHARED_CHILD_MESSAGE = /UNIQUE constraint failed: (repeat_entry|change_log|photo)\.uuid/;
+
+/**
+ * Rejects with `backupInvalidRecords` if two items would own one entry, change or photo. The
+ * database detects that, because a set of every such id would not fit in bounded memory.
+ */
+export async function writeRestoredItems(
+  transaction: Transaction,
   records: readonly ItemRecord[],
+  now: number,
 ): Promise<void> {
-  const itemIds = records.map(record => record.id);
-  const childrenByTable = {
-    repeat_entry: records.flatMap(record => record.entries),
-    change_log: records.flatMap(record => record.changes),
-    photo: records.flatMap(record => listPhotos(record.values)),
-  };
-  for (const [table, children] of Object.entries(childrenByTable)) {
-    const childIds = children.map(child => child.id);
-    const conflictCount = await selectCount(
-      executor,
-      sql`SELECT COUNT(*) AS count FROM ${createRawSql(table)}
-        WHERE uuid IN ${buildListSql(childIds)}
-          AND item_id NOT IN ${buildRowIdListSql('item', itemIds)}`,
-    );
-    if (conflictCount > 0 || new Set(childIds).size < childIds.length) {
-      throw new AppError('backupInvalidRecords', { table });
-    }
+  try {
+    await writeItemRecords(transaction, records, now);
+  } catch (cause) {
+    const table = SHARED_CHILD_MESSAGE.exec(String(cause))?.[1];
+    throw table ? new AppError('backupInvalidRecords', { table }, { cause }) : cause;
   }
 }

@@ -1,24 +1,38 @@
 import { computeFireDay } from '../../domain/alert';
-import { toCalendarDay } from '../../domain/calendarDay';
+import { type CalendarDay, toCalendarDay } from '../../domain/calendarDay';
 import { createId } from '../../domain/id';
-import type { Item } from '../../domain/item';
+import type { SqlValue } from '../../services/sqlite';
 import type { Transaction } from '../database';
 import { insertRows } from '../insertRows';
-import type { GetRowId } from '../rowIds';
 import { buildListSql, type Sql, sql } from '../sql';
+import type { BatchItem, ItemBatch } from './itemBatch';
 
-function listItemAlerts(item: Item) {
-  return Object.entries(item.values).flatMap(([fieldId, value]) =>
-    value.type === 'alertDate'
-      ? value.offsetsDays.map(offsetDays => ({
-          itemId: item.id,
-          fieldId,
-          alertDay: value.day,
-          offsetDays,
-          fireDay: computeFireDay(value.day, offsetDays),
-        }))
-      : [],
-  );
+const ALERT_COLUMNS = [
+  'uuid',
+  'item_id',
+  'field_id',
+  'alert_day',
+  'offset_days',
+  'fire_day',
+  'state',
+];
+
+/** Alerts whose day has passed get no row. */
+function buildAlertRows(items: readonly BatchItem[], today: CalendarDay): SqlValue[][] {
+  const rows: SqlValue[][] = [];
+  for (const { item, itemRowId, filledFields } of items) {
+    const state = item.deletedAt === null ? 'scheduled' : 'cancelled';
+    for (const { fieldRowId, currentValue: value } of filledFields) {
+      if (value.type !== 'alertDate') continue;
+      for (const offsetDays of value.offsetsDays) {
+        const fireDay = computeFireDay(value.day, offsetDays);
+        if (fireDay >= today) {
+          rows.push([createId(), itemRowId, fieldRowId, value.day, offsetDays, fireDay, state]);
+        }
+      }
+    }
+  }
+  return rows;
 }
 
 /**
@@ -27,38 +41,23 @@ function listItemAlerts(item: Item) {
  */
 export async function writeAlertRows(
   transaction: Transaction,
-  items: readonly Item[],
-  getRowId: GetRowId,
+  { items, storedRowIds }: ItemBatch,
   now: number,
 ): Promise<void> {
-  const itemRowIds = items.map(item => getRowId(item.id));
-  const today = toCalendarDay(now);
-  await transaction.execute(
-    sql`DELETE FROM alert WHERE item_id IN ${buildListSql(itemRowIds)} AND NOT EXISTS (
-      SELECT 1 FROM field_value, json_each(value_list) AS chosen_offset
-      WHERE field_value.item_id = alert.item_id AND field_value.field_id = alert.field_id
-        AND value_day = alert_day AND chosen_offset.value = offset_days)`,
-  );
+  if (storedRowIds.length > 0) {
+    await transaction.execute(
+      sql`DELETE FROM alert WHERE item_id IN ${buildListSql(storedRowIds)} AND NOT EXISTS (
+        SELECT 1 FROM field_value, json_each(value_list) AS chosen_offset
+        WHERE field_value.item_id = alert.item_id AND field_value.field_id = alert.field_id
+          AND value_day = alert_day AND chosen_offset.value = offset_days)`,
+    );
+    await updateAlertStates(transaction, buildListSql(storedRowIds), now);
+  }
   await insertRows(
     transaction,
-    {
-      table: 'alert',
-      columns: ['uuid', 'item_id', 'field_id', 'alert_day', 'offset_days', 'fire_day'],
-      rows: items
-        .flatMap(listItemAlerts)
-        .filter(alert => alert.fireDay >= today)
-        .map(alert => [
-          createId(),
-          getRowId(alert.itemId),
-          getRowId(alert.fieldId),
-          alert.alertDay,
-          alert.offsetDays,
-          alert.fireDay,
-        ]),
-    },
+    { table: 'alert', columns: ALERT_COLUMNS, rows: buildAlertRows(items, toCalendarDay(now)) },
     'ON CONFLICT DO NOTHING',
   );
-  await updateAlertStates(transaction, buildListSql(itemRowIds), now);
 }
 
 /** Cancels the alerts of trashed items, and reschedules the future alerts of restored items. */

@@ -7,6 +7,9 @@ export async function deleteChildRows(
   tables: readonly string[],
   itemRowIds: readonly number[],
 ): Promise<void> {
+  if (itemRowIds.length === 0) {
+    return;
+  }
   for (const table of tables) {
     await transaction.execute(
       sql`DELETE FROM ${createRawSql(table)} WHERE item_id IN ${buildListSql(itemRowIds)}`,

@@ -8,7 +8,7 @@ import type { Photo } from '../../domain/photo';
 import { listCategories } from '../categoryRepository';
 import { listItemChanges } from '../changeLogRepository';
 import { type Executor, selectIds } from '../database';
-import { listItemEntries, listLatestEntryValues } from '../entryRepository';
+import { listItemEntries, listLatestEntries } from '../entryRepository';
 import { buildRowIdSql } from '../rowIds';
 import { sql } from '../sql';
 import { decodeValues, VALUE_TUPLE } from '../valueColumns';
@@ -32,8 +32,9 @@ export async function listItems(executor: Executor, itemIds: readonly string[]):
   const rows = await executor.execute<ItemRow>(
     sql`SELECT item.uuid AS id, category.uuid AS categoryId, item.created_at AS createdAt,
         created_day AS createdDay, item.updated_at AS updatedAt, deleted_at AS deletedAt,
-        (SELECT json_group_array(${VALUE_TUPLE})
-          FROM field_value JOIN field ON field.id = field_id WHERE item_id = item.id) AS valuesJson,
+        (SELECT json_group_array(${VALUE_TUPLE}) FROM field
+          CROSS JOIN own_value ON field_id = field.id AND item_id = item.id
+          WHERE field.category_id = item.category_id) AS valuesJson,
         (SELECT json_group_array(json_object('fieldId', field.uuid, 'photo', json_object(
             'id', photo.uuid, 'width', width, 'height', height, 'createdAt', photo.created_at
           )) ORDER BY photo.sort_order)
@@ -62,17 +63,14 @@ export async function toItemDetails(
   items: readonly Item[],
   categories: readonly Category[],
 ): Promise<ItemDetail[]> {
-  const latestValues = await listLatestEntryValues(
-    executor,
-    items.map(item => item.id),
-  );
-  const latestValuesByItemId = groupBy(latestValues, value => value.itemId);
+  const itemIds = items.map(item => item.id);
+  const latestEntries = groupBy(await listLatestEntries(executor, itemIds), entry => entry.itemId);
   return items.map(item => {
     const category = getCategoryById(categories, item.categoryId);
     return {
       ...item,
       title: getItemTitle(category, item),
-      ...computeCurrentValues(category, item, latestValuesByItemId.get(item.id) ?? []),
+      ...computeCurrentValues(category, item, latestEntries.get(item.id) ?? []),
     };
   });
 }
@@ -92,6 +90,10 @@ export async function listItemRecords(
   itemIds: readonly string[],
 ): Promise<ItemRecord[]> {
   const items = await listItems(executor, itemIds);
+  if (items.length === 0) {
+    // Inside `runBulkInsert`, the queries below have no index and would scan their tables.
+    return [];
+  }
   const storedIds = items.map(item => item.id);
   const entries = groupBy(await listItemEntries(executor, storedIds), entry => entry.itemId);
   const changes = groupBy(await listItemChanges(executor, storedIds), change => change.itemId);

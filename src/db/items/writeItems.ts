@@ -1,18 +1,16 @@
-import { type Category, getCategoryById } from '../../domain/category';
 import { splitIntoBatches } from '../../domain/collections';
-import { getItemTitle, getOwnValuesDay, type Item, type ItemRecord } from '../../domain/item';
-import { getNaturalSortKey } from '../../domain/text';
-import { insertChanges } from '../changeLogRepository';
+import type { Item, ItemRecord } from '../../domain/item';
+import { insertChangeRows } from '../changeLogRepository';
 import type { Transaction } from '../database';
-import { writeEntries } from '../entryRepository';
-import { insertRows, insertSparseRows, upsertRows } from '../insertRows';
-import { type GetRowId, loadItemRowIds, selectRowIds } from '../rowIds';
-import { sql } from '../sql';
-import { encodeValue, listColumnValues, VALUE_COLUMNS } from '../valueColumns';
+import { listLatestEntries } from '../entryRepository';
 import { writeAlertRows } from './alertRows';
 import { deleteChildRows } from './deleteChildRows';
 import { writeDerivedRows } from './derivedRows';
-import { listCategoryItemIds, listItemCategories, listItems, toItemDetails } from './readItems';
+import { insertEntries } from './writeEntries';
+import { type ItemBatch, prepareItemBatch } from './itemBatch';
+import { upsertItemRows } from './itemRows';
+import { deleteValueRows, insertValueRows } from './valueRows';
+import { listCategoryItemIds, listItems } from './readItems';
 
 /** The number of items that a bulk operation holds in memory at once. */
 export const ITEM_BATCH_SIZE = 500;
@@ -26,30 +24,27 @@ export async function writeItems(
   items: readonly Item[],
   now: number,
 ): Promise<void> {
-  const categories = await listItemCategories(transaction, items);
-  const getRowId = await upsertItemRows(transaction, items, categories);
-  await writeItemContents(transaction, items, categories, getRowId, now);
+  const itemIds = items.map(item => item.id);
+  const latestEntries = await listLatestEntries(transaction, itemIds);
+  await writeBatch(transaction, await prepareItemBatch(transaction, items, latestEntries), now);
 }
 
-/** Like `writeItems`, and also replaces each item's entries and change log. */
+/**
+ * Like `writeItems`, and also replaces each item's entries and change log. It violates a UNIQUE
+ * constraint if another item has one of the entries, changes or photos.
+ */
 export async function writeItemRecords(
   transaction: Transaction,
   records: readonly ItemRecord[],
   now: number,
 ): Promise<void> {
-  const categories = await listItemCategories(transaction, records);
-  const getRowId = await upsertItemRows(transaction, records, categories);
-  const itemRowIds = records.map(record => getRowId(record.id));
-  await deleteChildRows(transaction, ['repeat_entry', 'change_log'], itemRowIds);
-  await writeEntries(
-    transaction,
-    records.flatMap(record => record.entries),
-  );
-  await insertChanges(
-    transaction,
-    records.flatMap(record => record.changes),
-  );
-  await writeItemContents(transaction, records, categories, getRowId, now);
+  const entries = records.flatMap(record => record.entries);
+  const changes = records.flatMap(record => record.changes);
+  const batch = await prepareItemBatch(transaction, records, entries);
+  await writeBatch(transaction, batch, now);
+  await deleteChildRows(transaction, ['repeat_entry', 'change_log'], batch.storedRowIds);
+  await insertEntries(transaction, entries, batch.owners);
+  await insertChangeRows(transaction, changes, batch.owners);
 }
 
 /** Derives the rows of a category's items again, after a change to its fields. */
@@ -64,119 +59,11 @@ export async function refreshCategoryItems(
   }
 }
 
-async function upsertItemRows(
-  transaction: Transaction,
-  items: readonly Item[],
-  categories: readonly Category[],
-): Promise<GetRowId> {
-  const getCategoryRowId = await selectRowIds(transaction, sql`SELECT uuid, id FROM category`);
-  await upsertRows(transaction, {
-    table: 'item',
-    columns: [
-      'uuid',
-      'category_id',
-      'title',
-      'title_key',
-      'alert_day',
-      'created_at',
-      'created_day',
-      'updated_at',
-      'deleted_at',
-    ],
-    rows: items.map(item => {
-      const category = getCategoryById(categories, item.categoryId);
-      assertValuesMatchFields(category, item);
-      const title = getItemTitle(category, item);
-      return [
-        item.id,
-        getCategoryRowId(item.categoryId),
-        title,
-        getNaturalSortKey(title),
-        getEarliestAlertDay(item),
-        item.createdAt,
-        item.createdDay,
-        item.updatedAt,
-        item.deletedAt,
-      ];
-    }),
-  });
-  const itemIds = items.map(item => item.id);
-  return loadItemRowIds(transaction, itemIds);
-}
-
-/** A value is decoded by its field's type, so a mismatch would corrupt it. */
-function assertValuesMatchFields(category: Category, item: Item): void {
-  for (const [fieldId, value] of Object.entries(item.values)) {
-    if (!category.fields.some(field => field.id === fieldId && field.type === value.type)) {
-      throw new Error(`Category ${category.id} has no ${value.type} field ${fieldId}`);
-    }
-  }
-}
-
-function getEarliestAlertDay(item: Item): string | null {
-  const alertDays = Object.values(item.values)
-    .filter(value => value.type === 'alertDate')
-    .map(value => value.day);
-  return alertDays.sort()[0] ?? null;
-}
-
-async function writeItemContents(
-  transaction: Transaction,
-  items: readonly Item[],
-  categories: readonly Category[],
-  getRowId: GetRowId,
-  now: number,
-): Promise<void> {
-  const itemRowIds = items.map(item => getRowId(item.id));
-  await deleteChildRows(transaction, ['field_value', 'photo'], itemRowIds);
-  await insertValueRows(transaction, items, categories, getRowId);
-  await insertPhotoRows(transaction, items, getRowId);
-  const details = await toItemDetails(transaction, items, categories);
-  await writeDerivedRows(transaction, details, categories, getRowId);
-  await writeAlertRows(transaction, items, getRowId, now);
-}
-
-function insertValueRows(
-  transaction: Transaction,
-  items: readonly Item[],
-  categories: readonly Category[],
-  getRowId: GetRowId,
-): Promise<void> {
-  return insertSparseRows(transaction, {
-    table: 'field_value',
-    columns: ['item_id', 'field_id', 'day', ...VALUE_COLUMNS],
-    rows: items.flatMap(item => {
-      const day = getOwnValuesDay(getCategoryById(categories, item.categoryId), item);
-      return listColumnValues(item.values).map(([fieldId, value]) => [
-        getRowId(item.id),
-        getRowId(fieldId),
-        day,
-        ...encodeValue(value),
-      ]);
-    }),
-  });
-}
-
-function insertPhotoRows(
-  transaction: Transaction,
-  items: readonly Item[],
-  getRowId: GetRowId,
-): Promise<void> {
-  return insertRows(transaction, {
-    table: 'photo',
-    columns: ['item_id', 'field_id', 'sort_order', 'uuid', 'width', 'height', 'created_at'],
-    rows: items.flatMap(item =>
-      Object.entries(item.values).flatMap(([fieldId, value]) =>
-        (value.type === 'photo' ? value.photos : []).map((photo, index) => [
-          getRowId(item.id),
-          getRowId(fieldId),
-          index,
-          photo.id,
-          photo.width,
-          photo.height,
-          photo.createdAt,
-        ]),
-      ),
-    ),
-  });
+async function writeBatch(transaction: Transaction, batch: ItemBatch, now: number): Promise<void> {
+  // Stored values are found through the stored category, which the upsert can change.
+  await deleteValueRows(transaction, batch.storedRowIds);
+  await upsertItemRows(transaction, batch.items);
+  await insertValueRows(transaction, batch.items);
+  await writeDerivedRows(transaction, batch);
+  await writeAlertRows(transaction, batch, now);
 }

@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import fc from 'fast-check';
 
 import { buildFieldOfEveryType, createItemRecordArbitrary } from '../../../test/arbitraries';
@@ -8,9 +10,8 @@ import { createTestContext } from '../../../test/createTestContext';
 import { getCategoryById } from '../../domain/category';
 import { writeCategory } from '../categoryRepository';
 import { refreshCategoryItems } from '../items/writeItems';
-import { listItemIds } from './itemListRepository';
+import { getItemPage, listItemIds } from './itemListRepository';
 
-const DATASET_COUNT = 10;
 const FILTERS_PER_DATASET = 100;
 
 const CATEGORIES = [
@@ -63,31 +64,55 @@ async function createDatabase(records, editedCategory) {
   return database;
 }
 
-it('selects the same items as the in-memory evaluation of the conditions', async () => {
-  const property = fc.asyncProperty(
-    datasetArbitrary,
-    async ({ records, editedCategory, filters }) => {
-      const database = await createDatabase(records, editedCategory);
-      const categories = [CATEGORIES[0], CATEGORIES[1], editedCategory];
+/** A page this small is read in index order for some filters, and sorted for others. */
+const PAGE_SIZE = 2;
 
-      const mismatchedFilters = [];
-      for (const filter of filters) {
-        const itemIds = await listItemIds(database, {
-          filter,
-          sort: { by: 'title', direction: 'asc' },
-        });
-        const expectedIds = records
-          .filter(record =>
-            evaluateFilter(filter, getCategoryById(categories, record.categoryId), record),
-          )
-          .map(record => record.id);
-        if (itemIds.sort().join() !== expectedIds.sort().join()) mismatchedFilters.push(filter);
-      }
+async function readAllPages(database, query) {
+  const firstPage = await getItemPage(database, query, null, PAGE_SIZE);
+  const pages = [firstPage];
+  while (pages.at(-1).nextCursor) {
+    pages.push(await getItemPage(database, query, pages.at(-1).nextCursor, PAGE_SIZE));
+  }
+  const itemIds = pages.flatMap(page => page.items.map(item => item.id));
+  return { itemIds, totalCount: firstPage.totalCount };
+}
 
-      expect(mismatchedFilters).toEqual([]);
-    },
-  );
+/** Asserts `isCorrect` for each filter of each dataset. */
+function assertEveryFilter(datasetCount, isCorrect) {
+  const property = fc.asyncProperty(datasetArbitrary, async dataset => {
+    const database = await createDatabase(dataset.records, dataset.editedCategory);
 
+    const mismatchedFilters = [];
+    for (const filter of dataset.filters) {
+      const query = { filter, sort: { by: 'title', direction: 'asc' } };
+      if (!(await isCorrect(database, query, dataset))) mismatchedFilters.push(filter);
+    }
+
+    expect(mismatchedFilters).toEqual([]);
+  });
   // Shrinking a dataset is slow, and the failed assertion already shows the filters.
-  await fc.assert(property, { numRuns: DATASET_COUNT, endOnFailure: true });
-});
+  return fc.assert(property, { numRuns: datasetCount, endOnFailure: true });
+}
+
+it('selects the same items as the in-memory evaluation of the conditions', () =>
+  assertEveryFilter(10, async (database, query, { records, editedCategory }) => {
+    const categories = [CATEGORIES[0], CATEGORIES[1], editedCategory];
+    const expectedIds = records
+      .filter(record =>
+        evaluateFilter(query.filter, getCategoryById(categories, record.categoryId), record),
+      )
+      .map(record => record.id);
+
+    const itemIds = await listItemIds(database, query);
+
+    return isDeepStrictEqual(itemIds.sort(), expectedIds.sort());
+  }));
+
+it('pages through and counts the items that it selects', () =>
+  assertEveryFilter(3, async (database, query) => {
+    const itemIds = await listItemIds(database, query);
+
+    const pages = await readAllPages(database, query);
+
+    return isDeepStrictEqual(pages, { itemIds, totalCount: itemIds.length });
+  }));

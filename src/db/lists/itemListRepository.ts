@@ -10,8 +10,9 @@ import type { LabeledValue } from '../../domain/searchMatch';
 import { type Executor, selectCount, selectIds } from '../database';
 import { buildListSql, type Sql, sql } from '../sql';
 import { decodeValue, decodeValues, VALUE_TUPLE } from '../valueColumns';
-import { buildCountSql, buildFilterSql } from './filterSql';
-import { buildCursorSql, buildOrderSql, buildSortKeySql } from './sortSql';
+import { buildCountSql } from './filterSql';
+import { buildListedSql, planPage } from './pagePlan';
+import { buildCursorSql, buildOrderSql } from './sortSql';
 
 interface SummaryRow extends Omit<ItemSummary, 'values'> {
   valuesJson: string;
@@ -24,15 +25,6 @@ interface SummaryRow extends Omit<ItemSummary, 'values'> {
 export const COVER_PHOTO_ID = sql`(SELECT photo.uuid FROM photo JOIN field ON field.id = photo.field_id
   WHERE photo.item_id = item.id ORDER BY field.sort_order, photo.sort_order LIMIT 1)`;
 
-function buildListedSql({ filter, sort }: ItemQuery): Sql {
-  // Materialized, conditions are evaluated once for a page and its count. Inlined, a list without
-  // conditions is read in index order.
-  const hint = filter.kind === 'conditions' ? sql`MATERIALIZED` : sql`NOT MATERIALIZED`;
-  return sql`WITH listed AS ${hint} (
-    SELECT item.id AS itemRowId, ${buildSortKeySql(sort)} AS sortKey
-    FROM ${buildFilterSql(filter)} AS item)`;
-}
-
 /** One statement finds the page, and then reads card values only for its rows. */
 export async function getItemPage(
   executor: Executor,
@@ -40,11 +32,10 @@ export async function getItemPage(
   cursor: PageCursor | null,
   pageSize: number,
 ): Promise<ItemPage> {
-  const { filter, sort } = query;
-  const countSql =
-    filter.kind === 'conditions' ? sql`(SELECT COUNT(*) FROM listed)` : buildCountSql(filter);
+  const { sort } = query;
+  const { withClause, countSql } = await planPage(executor, query, cursor, pageSize);
   const rows = await executor.execute<SummaryRow>(
-    sql`${buildListedSql(query)}
+    sql`${withClause}
       SELECT item.uuid AS id, category.uuid AS categoryId, title, deleted_at AS deletedAt,
         sortKey, itemRowId, ${cursor ? null : countSql} AS totalCount,
         ${COVER_PHOTO_ID} AS coverPhotoId,
@@ -99,8 +90,7 @@ export function countItems(executor: Executor, filter: ItemFilter): Promise<numb
 export function listItemIds(executor: Executor, query: ItemQuery): Promise<string[]> {
   return selectIds(
     executor,
-    sql`${buildListedSql(query)}
-      SELECT uuid FROM listed CROSS JOIN item ON item.id = itemRowId
+    sql`SELECT uuid FROM (${buildListedSql(query)}) CROSS JOIN item ON item.id = itemRowId
       ORDER BY ${buildOrderSql(query.sort)}`,
   );
 }

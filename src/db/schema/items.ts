@@ -1,18 +1,24 @@
 /** value_number is a scaled integer; value_list is a JSON array of tags or alert offsets. */
-export const VALUE_COLUMN_DEFINITIONS = `value_text TEXT,
+const VALUE_COLUMN_DEFINITIONS = `value_text TEXT,
     value_number INTEGER,
     value_currency TEXT,
     value_day TEXT,
     value_bool INTEGER,
     value_list TEXT`;
 
-/** What the user records. Child rows are keyed by their owner, so deletes cascade without a scan. */
+/** In rows that statistics aggregate, copies of the item's columns, so that an index covers them. */
+const ITEM_COPY_DEFINITIONS = `item_tag_keys TEXT,
+    item_deleted_at INTEGER`;
+
+/** What the user records. */
 export const ITEM_SCHEMA = [
-  // title, title_key and alert_day (the earliest alert date) are derived from the item's values.
+  // Derived from the item's current values: title, title_key, alert_day (the earliest alert date)
+  // and tag_keys (a sorted JSON array of the distinct keys of its tags).
   `CREATE TABLE item (
     id INTEGER PRIMARY KEY,
     category_id INTEGER NOT NULL REFERENCES category,
     deleted_at INTEGER,
+    tag_keys TEXT NOT NULL,
     created_at INTEGER NOT NULL,
     updated_at INTEGER NOT NULL,
     created_day TEXT NOT NULL,
@@ -22,14 +28,27 @@ export const ITEM_SCHEMA = [
     title_key TEXT NOT NULL
   ) STRICT`,
 
-  // day is the item's date in statistics.
+  // Most rows are both an item's own value and its current value. Where an entry supplies the
+  // current value, the field has a row for each. Only an own value has a day, its date in
+  // statistics. The key starts with the field, so that a condition scans only its field's rows.
   `CREATE TABLE field_value (
-    item_id INTEGER NOT NULL REFERENCES item ON DELETE CASCADE,
     field_id INTEGER NOT NULL REFERENCES field ON DELETE CASCADE,
-    day TEXT NOT NULL,
+    item_id INTEGER NOT NULL,
+    is_current INTEGER NOT NULL,
+    match_key ANY,
+    sort_key ANY,
+    day TEXT,
     ${VALUE_COLUMN_DEFINITIONS},
-    PRIMARY KEY (item_id, field_id)
+    ${ITEM_COPY_DEFINITIONS},
+    PRIMARY KEY (field_id, item_id, is_current)
   ) STRICT, WITHOUT ROWID`,
+  `CREATE VIEW own_value AS SELECT * FROM field_value WHERE day IS NOT NULL`,
+  `CREATE VIEW current_value AS SELECT * FROM field_value WHERE is_current = 1`,
+  // A foreign key on item_id would scan the whole table for each deleted item.
+  `CREATE TRIGGER delete_values_of_item AFTER DELETE ON item BEGIN
+    DELETE FROM field_value WHERE item_id = OLD.id
+      AND field_id IN (SELECT id FROM field WHERE category_id = OLD.category_id);
+  END`,
 
   `CREATE TABLE photo (
     item_id INTEGER NOT NULL REFERENCES item ON DELETE CASCADE,
@@ -62,6 +81,7 @@ export const ITEM_SCHEMA = [
     day TEXT NOT NULL,
     created_at INTEGER NOT NULL,
     ${VALUE_COLUMN_DEFINITIONS},
+    ${ITEM_COPY_DEFINITIONS},
     PRIMARY KEY (entry_id, field_id)
   ) STRICT, WITHOUT ROWID`,
   `CREATE INDEX repeat_entry_value_by_item ON repeat_entry_value

@@ -1,8 +1,3 @@
-import { VALUE_COLUMN_DEFINITIONS } from './items';
-
-const DELETE_OLD_CURRENT_VALUES = `DELETE FROM current_value WHERE item_id = OLD.id
-    AND field_id IN (SELECT id FROM field WHERE category_id = OLD.category_id)`;
-
 /** What lists, search and tabs read. These tables are derived whenever an item is written. */
 export const LIST_SCHEMA = [
   `CREATE INDEX item_by_category ON item (category_id, deleted_at)`,
@@ -11,22 +6,6 @@ export const LIST_SCHEMA = [
   `CREATE INDEX item_by_creation ON item (created_at) WHERE deleted_at IS NULL`,
   `CREATE INDEX item_by_title ON item (title_key) WHERE deleted_at IS NULL`,
   `CREATE INDEX item_by_alert_day ON item (alert_day) WHERE deleted_at IS NULL`,
-
-  // Keyed by field, so that a condition scans only its field's rows. A foreign key on item_id would
-  // scan the whole table for each deleted item, so triggers remove an item's rows instead.
-  `CREATE TABLE current_value (
-    field_id INTEGER NOT NULL REFERENCES field ON DELETE CASCADE,
-    item_id INTEGER NOT NULL,
-    sort_key ANY,
-    match_key ANY NOT NULL,
-    ${VALUE_COLUMN_DEFINITIONS},
-    PRIMARY KEY (field_id, item_id)
-  ) STRICT, WITHOUT ROWID`,
-  `CREATE TRIGGER clear_values_of_deleted_item AFTER DELETE ON item
-    BEGIN ${DELETE_OLD_CURRENT_VALUES}; END`,
-  // Every write of an item's values assigns category_id, whether or not the item moves.
-  `CREATE TRIGGER clear_values_of_rewritten_item AFTER UPDATE OF category_id ON item
-    BEGIN ${DELETE_OLD_CURRENT_VALUES}; END`,
 
   `CREATE TABLE item_search (
     item_id INTEGER PRIMARY KEY REFERENCES item ON DELETE CASCADE,

@@ -1,9 +1,10 @@
-import type { TimeGrouping } from '../../domain/statistics/dayRange';
+import type { DayRange, TimeGrouping } from '../../domain/statistics/dayRange';
 import type { BucketCount } from '../../domain/statistics/series';
 import { type Executor, selectCount } from '../database';
+import { IS_ITEM_ACTIVE } from '../lists/filterSql';
 import { type Sql, sql } from '../sql';
 import { buildBucketStartSql } from './aggregateSql';
-import { buildValuesSql, IS_ITEM_ACTIVE, type ValueFilter } from './filterSql';
+import { buildNumbersSql } from './filterSql';
 
 /** `rowsSql` selects a `day` column. */
 function countByTime(
@@ -36,18 +37,16 @@ export function countEntries(executor: Executor, grouping: TimeGrouping): Promis
   return countByTime(executor, entriesSql, grouping);
 }
 
-/** Returns whether an item was added, an entry made or a value of `fields` dated in `range`. */
-export async function hasActivity(
-  executor: Executor,
-  { fields, range }: Pick<ValueFilter, 'fields' | 'range'>,
-): Promise<boolean> {
+/** Returns whether an item was added, an entry made or a number or amount dated in `range`. */
+export async function hasActivity(executor: Executor, range: DayRange): Promise<boolean> {
   const { start, end } = range;
   const statement = sql`SELECT CASE
     WHEN EXISTS (SELECT 1 FROM item
       WHERE deleted_at IS NULL AND created_day BETWEEN ${start} AND ${end}) THEN TRUE
     WHEN EXISTS (SELECT 1 FROM repeat_entry
       WHERE ${IS_ITEM_ACTIVE} AND day BETWEEN ${start} AND ${end}) THEN TRUE
-    ELSE EXISTS ${buildValuesSql({ source: 'items', fields, range })} END AS count`;
+    ELSE EXISTS (SELECT 1 FROM field
+      WHERE EXISTS ${buildNumbersSql('items', sql`field.id`, range)}) END AS count`;
   return (await selectCount(executor, statement)) > 0;
 }
 

@@ -1,81 +1,101 @@
-import type { CalendarDay } from '../../domain/calendarDay';
+import type { Aggregation } from '../../domain/customStatistic';
 import type { TimeGrouping } from '../../domain/statistics/dayRange';
+import type { ValueSource } from '../../domain/statistics/report';
 import type { TagAggregate, TimeAggregate } from '../../domain/statistics/series';
-import type { Executor } from '../database';
-import { sql } from '../sql';
+import { type Executor, selectRow } from '../database';
+import { buildListSql, type Sql, sql } from '../sql';
 import {
-  AGGREGATE_COLUMNS,
+  buildAggregateListSql,
+  buildAggregateSql,
   buildBucketStartSql,
-  MERGED_AGGREGATE_COLUMNS,
-  selectAggregates,
+  decodeAggregates,
 } from './aggregateSql';
-import { buildValuesSql, MONTH, type ValueFilter } from './filterSql';
+import { buildNumbersSql, buildValuesSql, MONTH, type ValueFilter } from './filterSql';
 
-interface CurrencyKey {
-  /** Null unless the values are amounts. */
-  currency: string | null;
+export type SourceAggregates = Record<ValueSource, TimeAggregate[]>;
+
+export interface TagAggregates {
+  byTag: TagAggregate[];
+  /** One aggregate per currency, which covers every value once. */
+  overall: TagAggregate[];
 }
-
-interface TimeKey extends CurrencyKey {
-  fieldId: string;
-  bucketStart: CalendarDay;
-}
-
-interface TagKey extends CurrencyKey {
-  tag: string | null;
-  /** An `overall` aggregate has no tag, and covers every value of its currency once. */
-  kind: 'tag' | 'overall';
-}
-
-export type FieldAggregate = TimeKey & TimeAggregate;
 
 /**
- * Returns one aggregate per field, currency and day, or per month if the buckets are months or
- * years. Those groups follow the index, so SQLite sorts nothing. The caller merges the aggregates
- * of a week or a year, which have the same `bucketStart`. Each currency's are oldest first.
+ * Lists one aggregate per currency and day, or per month if the buckets are months or years. Those
+ * groups follow the index, so SQLite sorts nothing. The caller merges the aggregates of a week or a
+ * year, which have the same key. Each currency's are oldest first.
  */
-export function aggregateByTime(
+function buildTimeAggregatesSql(values: Sql, grouping: TimeGrouping, aggregation: Aggregation) {
+  const isByMonth = grouping.unit === 'month' || grouping.unit === 'year';
+  const monthColumns = sql`${MONTH}, value_currency`;
+  const groupColumns = isByMonth ? monthColumns : sql`${monthColumns}, day`;
+  // A month's day comes from an arbitrary row. Every row gives the same bucket.
+  return buildAggregateListSql(
+    buildBucketStartSql(grouping),
+    sql`SELECT day, value_currency AS currency, ${buildAggregateSql(aggregation, 'values')}
+      FROM ${values} GROUP BY ${groupColumns} ORDER BY ${groupColumns}`,
+  );
+}
+
+export async function aggregateByTime(
   executor: Executor,
   filter: ValueFilter,
   grouping: TimeGrouping,
-): Promise<FieldAggregate[]> {
-  const isByMonth = grouping.unit === 'month' || grouping.unit === 'year';
-  const monthColumns = sql`field_id, ${MONTH}, value_currency`;
-  const groupColumns = isByMonth ? monthColumns : sql`${monthColumns}, day`;
-  // A month's bucketStart comes from the day of an arbitrary row. Every row gives the same result.
-  return selectAggregates<TimeKey>(
+  aggregation: Aggregation,
+): Promise<TimeAggregate[]> {
+  const { json } = await selectRow<{ json: string }>(
     executor,
-    sql`SELECT ${buildBucketStartSql(grouping)} AS bucketStart, value_currency AS currency,
-        (SELECT uuid FROM field WHERE id = field_id) AS fieldId, ${AGGREGATE_COLUMNS}
-      FROM ${buildValuesSql(filter)}
-      GROUP BY ${groupColumns} ORDER BY ${groupColumns}`,
+    sql`SELECT ${buildTimeAggregatesSql(buildValuesSql(filter), grouping, aggregation)} AS json`,
+  );
+  return decodeAggregates(json);
+}
+
+/** Like `aggregateByTime`, for the sums of several amount fields. The result is keyed by field id. */
+export async function sumFieldsByTime(
+  executor: Executor,
+  fieldIds: readonly string[],
+  grouping: TimeGrouping,
+): Promise<Map<string, SourceAggregates>> {
+  const buildSumsSql = (source: ValueSource) =>
+    buildTimeAggregatesSql(buildNumbersSql(source, sql`field.id`, grouping.range), grouping, 'sum');
+  const rows = await executor.execute<Record<'fieldId' | ValueSource, string>>(
+    sql`SELECT uuid AS fieldId, ${buildSumsSql('items')} AS items, ${buildSumsSql('entries')} AS entries
+      FROM field WHERE uuid IN ${buildListSql(fieldIds)}`,
+  );
+  return new Map(
+    rows.map(({ fieldId, items, entries }) => [
+      fieldId,
+      { items: decodeAggregates(items), entries: decodeAggregates(entries) },
+    ]),
   );
 }
 
-/** The first test is evaluated once, and skips the lookup unless a category has two tags fields. */
-const IS_FIRST_FIELD_WITH_TAG = sql`(
-  NOT EXISTS (SELECT 1 FROM field WHERE type = 'tags' GROUP BY category_id HAVING COUNT(*) > 1)
-  OR NOT EXISTS (SELECT 1 FROM item_tag AS duplicate WHERE duplicate.item_id = item_tag.item_id
-    AND duplicate.tag_key = item_tag.tag_key AND duplicate.field_id < item_tag.field_id))`;
-
-/** A value counts once for each current tag of its item, in however many fields the tag is. */
-export function aggregateByTag(
+/**
+ * A value counts once for each current tag of its item. Values are first grouped by their item's
+ * whole set of tags, so that they are sorted only once.
+ */
+export async function aggregateByTag(
   executor: Executor,
   filter: ValueFilter,
-): Promise<(TagKey & TagAggregate)[]> {
-  return selectAggregates<TagKey>(
-    executor,
-    sql`WITH item_aggregate AS (
-        SELECT item_id, value_currency AS currency, ${AGGREGATE_COLUMNS}
-        FROM ${buildValuesSql(filter)} GROUP BY item_id, value_currency
-      )
-      SELECT 'overall' AS kind, NULL AS tag, currency, ${MERGED_AGGREGATE_COLUMNS}
-      FROM item_aggregate GROUP BY currency
-      UNION ALL
-      SELECT 'tag', (SELECT name FROM tag WHERE tag.tag_key = item_tag.tag_key), currency,
-        ${MERGED_AGGREGATE_COLUMNS}
-      FROM item_aggregate
-      LEFT JOIN item_tag ON item_tag.item_id = item_aggregate.item_id AND ${IS_FIRST_FIELD_WITH_TAG}
-      GROUP BY item_tag.tag_key, currency`,
+  aggregation: Aggregation,
+): Promise<TagAggregates> {
+  const mergedColumns = buildAggregateSql(aggregation, 'aggregates');
+  const byTagSql = buildAggregateListSql(
+    sql`(SELECT name FROM tag WHERE tag_key = member_key)`,
+    sql`SELECT member.value AS member_key, currency, ${mergedColumns}
+      FROM tag_set LEFT JOIN json_each(item_tag_keys) AS member GROUP BY member_key, currency`,
   );
+  const overallSql = buildAggregateListSql(
+    sql`NULL`,
+    sql`SELECT currency, ${mergedColumns} FROM tag_set GROUP BY currency`,
+  );
+  const { byTag, overall } = await selectRow<Record<keyof TagAggregates, string>>(
+    executor,
+    sql`WITH tag_set AS (
+        SELECT item_tag_keys, value_currency AS currency, ${buildAggregateSql(aggregation, 'values')}
+        FROM ${buildValuesSql(filter)} GROUP BY item_tag_keys, value_currency
+      )
+      SELECT ${byTagSql} AS byTag, ${overallSql} AS overall`,
+  );
+  return { byTag: decodeAggregates(byTag), overall: decodeAggregates(overall) };
 }

@@ -1,33 +1,66 @@
-import type { Aggregate } from '../../domain/statistics/aggregate';
+import type { Aggregation } from '../../domain/customStatistic';
+import type { GroupAggregate } from '../../domain/statistics/aggregate';
 import type { TimeGrouping, TimeUnit } from '../../domain/statistics/dayRange';
-import type { Executor } from '../database';
 import { createRawSql, type Sql, sql } from '../sql';
 
 // SUM overflows at 2^63, and its result returns as a double, which is exact only up to 2^53.
 // A value is below 2^50, so the sums of its two 25-bit halves stay exact for 2^28 rows.
 const LOW_BIT_COUNT = 25;
 
-/** Aggregates `value_number`. For a field that has no numbers, only `count` is meaningful. */
-export const AGGREGATE_COLUMNS = createRawSql(`COUNT(*) AS count,
-  ifnull(SUM(value_number >> ${LOW_BIT_COUNT}), 0) AS highSum,
-  ifnull(SUM(value_number & ${2 ** LOW_BIT_COUNT - 1}), 0) AS lowSum,
-  ifnull(MIN(value_number), 0) AS min, ifnull(MAX(value_number), 0) AS max`);
+/** Each column's expression over values, and over rows that already have the column. */
+const COLUMNS = {
+  count: { values: 'COUNT(*)', aggregates: 'SUM(count)' },
+  highSum: { values: `SUM(value_number >> ${LOW_BIT_COUNT})`, aggregates: 'SUM(highSum)' },
+  lowSum: { values: `SUM(value_number & ${2 ** LOW_BIT_COUNT - 1})`, aggregates: 'SUM(lowSum)' },
+  min: { values: 'MIN(value_number)', aggregates: 'MIN(min)' },
+  max: { values: 'MAX(value_number)', aggregates: 'MAX(max)' },
+};
 
-/** Aggregates rows of `AGGREGATE_COLUMNS`. */
-export const MERGED_AGGREGATE_COLUMNS = sql`SUM(count) AS count,
-  SUM(highSum) AS highSum, SUM(lowSum) AS lowSum, MIN(min) AS min, MAX(max) AS max`;
+type Column = keyof typeof COLUMNS;
 
-type AggregateRow = Omit<Aggregate, 'sum'> & { highSum: number; lowSum: number };
+/** Each column takes time per value, so only those that `applyAggregation` reads are computed. */
+const COLUMNS_BY_AGGREGATION: Record<Aggregation, Column[]> = {
+  count: ['count'],
+  sum: ['count', 'highSum', 'lowSum'],
+  min: ['count', 'min'],
+  max: ['count', 'max'],
+  average: ['count', 'highSum', 'lowSum', 'min', 'max'],
+};
 
-/** Runs a statement that selects the aggregate columns and the columns of `Key`. */
-export async function selectAggregates<Key>(
-  executor: Executor,
-  statement: Sql,
-): Promise<(Key & Aggregate)[]> {
-  const rows = await executor.execute<Key & AggregateRow>(statement);
-  return rows.map(row => {
-    const sum = (BigInt(row.highSum) << BigInt(LOW_BIT_COUNT)) + BigInt(row.lowSum);
-    return Object.assign(row, { sum });
+/** Selects every aggregate column. Those that `aggregation` does not need are 0. */
+export function buildAggregateSql(aggregation: Aggregation, input: 'values' | 'aggregates'): Sql {
+  const columns = Object.entries(COLUMNS).map(([name, expressions]) => {
+    const isNeeded = COLUMNS_BY_AGGREGATION[aggregation].some(column => column === name);
+    return `${isNeeded ? expressions[input] : 0} AS ${name}`;
+  });
+  return createRawSql(columns.join(', '));
+}
+
+/**
+ * An expression that lists the rows of `groups` as JSON, because the driver converts each result
+ * row slowly. `groups` selects `currency`, the aggregate columns and what `key` refers to.
+ */
+export function buildAggregateListSql(key: Sql, groups: Sql): Sql {
+  return sql`(SELECT json_group_array(json_array(${key}, currency, count, highSum, lowSum, min, max))
+    FROM (${groups}))`;
+}
+
+type AggregateTuple<Key> = [
+  key: Key,
+  currency: string | null,
+  count: number,
+  highSum: number,
+  lowSum: number,
+  min: number,
+  max: number,
+];
+
+/** Decodes the result of `buildAggregateListSql`. */
+export function decodeAggregates<Key>(json: string): GroupAggregate<Key>[] {
+  const tuples: AggregateTuple<Key>[] = JSON.parse(json);
+  return tuples.map(([key, currency, count, highSum, lowSum, min, max]) => {
+    const sum = (BigInt(highSum) << BigInt(LOW_BIT_COUNT)) + BigInt(lowSum);
+    return { key, currency, count, sum, min, max };
   });
 }
 

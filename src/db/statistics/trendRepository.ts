@@ -1,23 +1,16 @@
 import type { DayRange } from '../../domain/statistics/dayRange';
 import type { TrendItem, ValueSource } from '../../domain/statistics/report';
+import type { TimeAggregate } from '../../domain/statistics/series';
 import { type Executor, selectCount, selectIds } from '../database';
 import { buildRowIdSql } from '../rowIds';
 import { type Sql, sql } from '../sql';
-import type { FieldAggregate } from './aggregateRepository';
-import {
-  buildRangeSql,
-  buildValuesSql,
-  IS_ACTIVE_NUMBER,
-  VALUE_TABLES,
-  type ValueFilter,
-} from './filterSql';
+import { buildNumbersSql, buildValuesSql, type ValueFilter } from './filterSql';
 
 /** Bounds the time that choosing a default field takes. */
 const SAMPLE_SIZE = 100;
 
 /** Refers to the `field` row of the outer query. */
-const HAS_ENTRY_VALUES = sql`EXISTS (SELECT 1 FROM repeat_entry_value
-  WHERE field_id = field.id AND ${IS_ACTIVE_NUMBER})`;
+const HAS_ENTRY_VALUES = sql`EXISTS ${buildNumbersSql('entries', sql`field.id`)}`;
 
 /** A trend reads entries if any entry, in any period, has a value for the field. */
 export async function getTrendSource(executor: Executor, fieldId: string): Promise<ValueSource> {
@@ -35,9 +28,7 @@ export async function findDefaultTrendFieldId(
 ): Promise<string | undefined> {
   function buildValuesPerItemSql(source: ValueSource): Sql {
     return sql`(SELECT 1.0 * COUNT(*) / COUNT(DISTINCT item_id) FROM (
-      SELECT item_id FROM ${VALUE_TABLES[source]}
-      WHERE field_id = field.id AND ${buildRangeSql(range)} AND ${IS_ACTIVE_NUMBER}
-      LIMIT ${SAMPLE_SIZE}))`;
+      SELECT item_id FROM ${buildNumbersSql(source, sql`field.id`, range)} LIMIT ${SAMPLE_SIZE}))`;
   }
 
   const [fieldId] = await selectIds(
@@ -54,7 +45,7 @@ export async function findDefaultTrendFieldId(
 export async function findBoundaryValue(
   executor: Executor,
   filter: ValueFilter,
-  { bucketStart: day, currency }: FieldAggregate,
+  { key: day, currency }: TimeAggregate,
   boundary: 'earliest' | 'latest',
 ): Promise<bigint | null> {
   const direction = boundary === 'earliest' ? sql`ASC` : sql`DESC`;

@@ -1,5 +1,4 @@
 import type { Aggregation } from '../customStatistic';
-import { splitDecimal } from '../decimal';
 import { getScale, getUsualDecimalCount, type Measure } from './measure';
 
 /** Summarizes scaled values. Unlike an average, it can be merged with another without error. */
@@ -8,6 +7,13 @@ export interface Aggregate {
   sum: bigint;
   min: number;
   max: number;
+}
+
+/** The aggregate of the values that have one key and one currency. */
+export interface GroupAggregate<Key> extends Aggregate {
+  key: Key;
+  /** Null unless the values are amounts. */
+  currency: string | null;
 }
 
 export const EMPTY_AGGREGATE: Aggregate = { count: 0, sum: 0n, min: Infinity, max: -Infinity };
@@ -51,12 +57,10 @@ export function applyAggregation(
  * if they have more, so that the average never leaves the range of the values.
  */
 export function computeAverage({ count, sum, min, max }: Aggregate, measure: Measure): bigint {
-  const scale = getScale(measure);
-  const decimalCount = Math.max(
-    getUsualDecimalCount(measure),
-    ...[sum, min, max].map(value => splitDecimal(value, scale).fractionDigits.length),
-  );
-  const step = BigInt(10 ** (scale - decimalCount));
+  let step = BigInt(10 ** (getScale(measure) - getUsualDecimalCount(measure)));
+  for (const value of [sum, BigInt(min), BigInt(max)]) {
+    while (value % step !== 0n) step /= 10n;
+  }
   const divisor = BigInt(count) * step;
   const sign = sum < 0n ? -1n : 1n;
   // BigInt division truncates toward zero, so half of the divisor is added first.

@@ -1,7 +1,12 @@
 import type { CalendarDay } from '../calendarDay';
 import { groupBy } from '../collections';
 import type { Aggregation } from '../customStatistic';
-import { type Aggregate, applyAggregation, compareDescending, EMPTY_AGGREGATE } from './aggregate';
+import {
+  applyAggregation,
+  compareDescending,
+  EMPTY_AGGREGATE,
+  type GroupAggregate,
+} from './aggregate';
 import { listTimeBuckets, type TimeBucket, type TimeGrouping } from './dayRange';
 import { COUNT_MEASURE, type Measure } from './measure';
 
@@ -33,14 +38,15 @@ export interface SummarizedSeries extends Series {
   overallValue: bigint | null;
 }
 
-export interface TimeAggregate extends Aggregate {
+/** Keyed by the start of its bucket. */
+export type TimeAggregate = GroupAggregate<CalendarDay>;
+
+/** Keyed by its tag, or by null for untagged items. */
+export type TagAggregate = GroupAggregate<string | null>;
+
+export interface BucketCount {
   bucketStart: CalendarDay;
-}
-
-export type BucketCount = Pick<TimeAggregate, 'bucketStart' | 'count'>;
-
-export interface TagAggregate extends Aggregate {
-  tag: string | null;
+  count: number;
 }
 
 /** Has one point per element of `values`, which are oldest first, and none for other days. */
@@ -64,7 +70,7 @@ export function buildTimeSeries(
   aggregation: Aggregation,
   measure: Measure,
 ): SummarizedSeries {
-  const aggregatesByStart = groupBy(aggregates, aggregate => aggregate.bucketStart);
+  const aggregatesByStart = groupBy(aggregates, aggregate => aggregate.key);
   return {
     measure,
     points: buckets.map(bucket => ({
@@ -79,7 +85,12 @@ export function buildCountSeries(
   counts: readonly BucketCount[],
   grouping: TimeGrouping,
 ): SummarizedSeries {
-  const aggregates = counts.map(bucketCount => ({ ...EMPTY_AGGREGATE, ...bucketCount }));
+  const aggregates = counts.map(({ bucketStart, count }) => ({
+    ...EMPTY_AGGREGATE,
+    key: bucketStart,
+    currency: null,
+    count,
+  }));
   return buildTimeSeries(aggregates, listTimeBuckets(grouping), 'count', COUNT_MEASURE);
 }
 
@@ -88,7 +99,7 @@ export function buildTagPoints(
   aggregation: Aggregation,
   measure: Measure,
 ): SeriesPoint[] {
-  const aggregatesByTag = groupBy(aggregates, aggregate => aggregate.tag);
+  const aggregatesByTag = groupBy(aggregates, aggregate => aggregate.key);
   return [...aggregatesByTag]
     .map(([tag, group]) => ({ tag, value: applyAggregation(aggregation, group, measure) }))
     .sort(

@@ -32,16 +32,18 @@ const changeRecordSchema = z.object({
 });
 
 /** Separate from `decodeItem`, because a restore reads each item twice and validates it once. */
-export const itemJsonSchema = z.object({
-  id: idSchema,
-  categoryId: idSchema,
-  createdAt: dateTimeTextSchema,
-  createdDate: calendarDaySchema,
-  updatedAt: dateTimeTextSchema,
-  values: valuesJsonSchema,
-  repeatEntries: z.array(entryRecordSchema),
-  changeLog: z.array(changeRecordSchema),
-});
+export const itemJsonSchema = z.compile(
+  z.object({
+    id: idSchema,
+    categoryId: idSchema,
+    createdAt: dateTimeTextSchema,
+    createdDate: calendarDaySchema,
+    updatedAt: dateTimeTextSchema,
+    values: valuesJsonSchema,
+    repeatEntries: z.array(entryRecordSchema),
+    changeLog: z.array(changeRecordSchema),
+  }),
+);
 
 export type ItemJson = z.infer<typeof itemJsonSchema>;
 

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { normalizeOffsets } from '../../alert';
 import { calendarDaySchema } from '../../calendarDay';
+import { mapProperties } from '../../collections';
 import { AMOUNT_SCALE, NUMBER_SCALE, serializeDecimal } from '../../decimal';
 import { currencySchema } from '../../field';
 import type { FieldValue, FieldValues } from '../../fieldValue';
@@ -43,7 +44,8 @@ export const valueJsonSchema = z.discriminatedUnion('type', [
 ]);
 
 export const valueRecordSchema = valueJsonSchema.transform(decodeValue);
-export const valuesJsonSchema = z.record(idSchema, valueJsonSchema);
+/** `createRecordValidator` checks the keys, against the ids of the category's fields. */
+export const valuesJsonSchema = z.record(z.string(), valueJsonSchema);
 
 type ValueRecord = z.infer<typeof valueJsonSchema>;
 
@@ -96,9 +98,7 @@ export function decodeValue(record: ValueRecord): FieldValue {
 }
 
 export function decodeValues(records: Record<string, ValueRecord>): FieldValues {
-  return Object.fromEntries(
-    Object.entries(records).map(([fieldId, record]) => [fieldId, decodeValue(record)]),
-  );
+  return mapProperties(records, decodeValue);
 }
 
 export function encodeValue(value: FieldValue): ValueRecord {
@@ -141,7 +141,5 @@ export function encodeValue(value: FieldValue): ValueRecord {
 }
 
 export function encodeValues(values: FieldValues): Record<string, ValueRecord> {
-  return Object.fromEntries(
-    Object.entries(values).map(([fieldId, value]) => [fieldId, encodeValue(value)]),
-  );
+  return mapProperties(values, encodeValue);
 }

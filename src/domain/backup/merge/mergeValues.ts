@@ -15,9 +15,11 @@ export interface MergeTarget {
 export type NewerSide = Side | 'neither';
 
 export function mapValues(values: FieldValues, mapper: FieldMapper): FieldValues {
-  return Object.fromEntries(
-    Object.entries(values).map(([fieldId, value]) => [mapper.mapFieldId(fieldId), value]),
-  );
+  const mappedValues: FieldValues = {};
+  for (const [fieldId, value] of Object.entries(values)) {
+    mappedValues[mapper.mapFieldId(fieldId)] = value;
+  }
+  return mappedValues;
 }
 
 function filterValues(

@@ -1,6 +1,7 @@
 import {
   cloneDevice,
   exportBytes,
+  readSchema,
   readStoredData,
   restoreBytes,
   writeJpegPhoto,
@@ -139,6 +140,7 @@ describe('Merge', () => {
     const { other, coffee, item, restoreOther } = await createDevices();
     const otherItem = await insertItem(other, coffee, { Title: 'Kenya' });
     await insertItemRecords(other, [
+      { ...item, entries: [] },
       { ...otherItem, entries: [{ ...item.entries[0], itemId: otherItem.id }] },
     ]);
 
@@ -165,6 +167,15 @@ describe('Replace all', () => {
     await restoreOther('replace');
 
     expect(await readStoredData(local)).toEqual(await readStoredData(other));
+  });
+
+  it('leaves every index in place', async () => {
+    const { local, restoreOther } = await createDevices();
+    const expectedSchema = await readSchema(local);
+
+    await restoreOther('replace');
+
+    expect(await readSchema(local)).toEqual(expectedSchema);
   });
 
   it('restores the settings, and dates the last full export by the file', async () => {

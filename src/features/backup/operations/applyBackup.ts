@@ -1,4 +1,4 @@
-import { deleteAllRecords } from '../../../db/backup/restoreRepository';
+import { deleteAllRecords, runBulkInsert } from '../../../db/backup/restoreRepository';
 import type { Transaction } from '../../../db/database';
 import { listAllPhotoIds } from '../../../db/photoRepository';
 import { writeSettings } from '../../../db/settingsRepository';
@@ -73,7 +73,9 @@ export async function applyBackup(
     if (settings) {
       await writeSettings(transaction, settings);
     }
-    const result = await mergeRecords(context, transaction, request);
+    const result = await runBulkInsert(transaction, () =>
+      mergeRecords(context, transaction, request),
+    );
     if (mode === 'merge') {
       const stagedIds = new Set(photos.stagedIds);
       const repairedIds = previousPhotoIds.filter(id => stagedIds.has(id));

@@ -4,6 +4,7 @@ import {
   exportBytes,
   insertItemsWithPhotos,
   listStagingFiles,
+  readSchema,
   readStoredData,
   restoreBytes,
 } from '../../../../test/backup/backupSteps';
@@ -56,6 +57,7 @@ describe.each(['merge', 'replace'])('a restore with mode %s', mode => {
     const restoredDevice = await createDevice();
     await restore(restoredDevice);
     const newData = await readStoredData(restoredDevice);
+    const schema = await readSchema(restoredDevice);
 
     await failEachStep({
       arrange: createDevice,
@@ -64,6 +66,7 @@ describe.each(['merge', 'replace'])('a restore with mode %s', mode => {
         // If removing a replaced photo fails after the commit, the next launch removes it.
         if (!isRejected) await cleanUpFiles(device);
         expect(await readStoredData(device)).toEqual(isRejected ? oldData : newData);
+        expect(await readSchema(device)).toEqual(schema);
       },
     });
   });

@@ -1,10 +1,10 @@
 import { readDefinitions } from '../../../db/backup/exportRepository';
-import { assertUniqueChildIds, hasScheduledAlerts } from '../../../db/backup/restoreRepository';
+import { hasScheduledAlerts, writeRestoredItems } from '../../../db/backup/restoreRepository';
 import { writeCategory } from '../../../db/categoryRepository';
 import { writeCustomStatistic } from '../../../db/customStatisticRepository';
 import type { Transaction } from '../../../db/database';
 import { listItemRecords } from '../../../db/items/readItems';
-import { refreshCategoryItems, writeItemRecords } from '../../../db/items/writeItems';
+import { refreshCategoryItems } from '../../../db/items/writeItems';
 import { writeTab } from '../../../db/tabRepository';
 import type { Definitions } from '../../../domain/backup/definitions';
 import { createCategoryMerge } from '../../../domain/backup/merge/categoryMerge';
@@ -62,8 +62,7 @@ export async function openMergeWriter(
     });
     if (changedItems.length > 0) {
       await writeChangedCategories();
-      await assertUniqueChildIds(transaction, changedItems);
-      await writeItemRecords(transaction, changedItems, now);
+      await writeRestoredItems(transaction, changedItems, now);
     }
   }
 

@@ -1,6 +1,6 @@
 import { insertChanges } from '../../../db/changeLogRepository';
 import type { Transaction } from '../../../db/database';
-import { writeEntries } from '../../../db/entryRepository';
+import { writeEntries } from '../../../db/items/writeEntries';
 import { listEntryChanges } from '../../../domain/changeLog';
 import type { EntryContent } from '../../../domain/history/entryContent';
 import type { RepeatEntry } from '../../../domain/item';

@@ -1,5 +1,5 @@
 import { getCategory } from '../../../db/categoryRepository';
-import { writeEntries } from '../../../db/entryRepository';
+import { writeEntries } from '../../../db/items/writeEntries';
 import { getItem } from '../../../db/items/readItems';
 import { pickValues } from '../../../domain/history/entryContent';
 import type { RepeatEntry } from '../../../domain/item';

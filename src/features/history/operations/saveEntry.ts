@@ -1,5 +1,6 @@
 import { getCategory } from '../../../db/categoryRepository';
-import { getEntry, writeEntries } from '../../../db/entryRepository';
+import { getEntry } from '../../../db/entryRepository';
+import { writeEntries } from '../../../db/items/writeEntries';
 import { getItem } from '../../../db/items/readItems';
 import type { FieldValues } from '../../../domain/fieldValue';
 import { assertValidEntryValues, type EntryContent } from '../../../domain/history/entryContent';

@@ -20,7 +20,7 @@ interface TrendItemSheetProps {
 export function TrendItemSheet({ trend, range, onSelect, onClose }: TrendItemSheetProps) {
   const { t } = useTranslation();
   const sheet = useSheet(onClose);
-  const query = useListTrendItemsQuery({ source: trend.source, fields: [trend.field], range });
+  const query = useListTrendItemsQuery({ source: trend.source, field: trend.field, range });
 
   function handlePress(itemId: string | null) {
     onSelect(itemId);

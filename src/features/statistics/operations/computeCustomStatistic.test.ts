@@ -1,12 +1,14 @@
 import {
   buildAmount,
   buildField,
+  buildValues,
   getField,
   insertCategory,
   insertItem,
   type ValuesByLabel,
 } from '../../../../test/builders';
 import { createTestContext } from '../../../../test/createTestContext';
+import { writeItems } from '../../../db/items/writeItems';
 import type { Aggregation, Grouping } from '../../../domain/customStatistic';
 import type { ComputedStatistic } from '../../../domain/statistics/report';
 import { computeCustomStatistic } from './computeCustomStatistic';
@@ -104,6 +106,30 @@ describe('computeCustomStatistic', () => {
       { bucket: { tag: null }, value: 600n },
       { bucket: { tag: 'beans' }, value: 500n },
     ]);
+  });
+
+  it('counts earlier entries under the tags that their item has now', async () => {
+    const context = await createTestContext();
+    const price = buildField('Price', 'amount', { isRepeatable: true });
+    const category = await insertCategory(context, 'Coffee', [price, buildField('Tags', 'tags')]);
+    const entries = [{ day: '2027-01-05', values: { Price: 6 } }];
+    const item = await insertItem(
+      context,
+      category,
+      { Title: 'Guji', Tags: ['gift'] },
+      { entries },
+    );
+    const values = buildValues(category, { Title: 'Guji', Tags: ['beans'] });
+    await context.database.runTransaction(transaction =>
+      writeItems(transaction, [{ ...item, values }], 0),
+    );
+
+    const result = await computeCustomStatistic(
+      await loadStatisticsScope(context, FIRST_TWO_MONTHS),
+      { categoryId: category.id, fieldId: price.id, aggregation: 'sum', grouping: 'tag' },
+    );
+
+    expect(result.seriesList[0].points).toMatchObject([{ bucket: { tag: 'beans' }, value: 600n }]);
   });
 
   it('counts an item once under a tag that two of its fields have', async () => {

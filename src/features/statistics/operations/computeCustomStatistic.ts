@@ -50,9 +50,10 @@ async function computeTimeSeries(scope: FieldScope, unit: TimeUnit): Promise<Sum
   const { executor, aggregation } = scope;
   const grouping = { ...scope.grouping, unit };
   const buckets = listTimeBuckets(grouping);
-  const aggregates = await readBothSources(scope, filter =>
-    aggregateByTime(executor, filter, grouping),
+  const [items, entries] = await readBothSources(scope, filter =>
+    aggregateByTime(executor, filter, grouping, aggregation),
   );
+  const aggregates = [...items, ...entries];
   return listMeasures(scope, aggregates).map(measure => {
     const measureAggregates = filterByCurrency(aggregates, getCurrency(measure));
     return buildTimeSeries(measureAggregates, buckets, aggregation, measure);
@@ -61,9 +62,11 @@ async function computeTimeSeries(scope: FieldScope, unit: TimeUnit): Promise<Sum
 
 async function computeTagSeries(scope: FieldScope): Promise<SummarizedSeries[]> {
   const { executor, aggregation } = scope;
-  const aggregates = await readBothSources(scope, filter => aggregateByTag(executor, filter));
-  const byTag = aggregates.filter(({ kind }) => kind === 'tag');
-  const overall = aggregates.filter(({ kind }) => kind === 'overall');
+  const [items, entries] = await readBothSources(scope, filter =>
+    aggregateByTag(executor, filter, aggregation),
+  );
+  const byTag = [...items.byTag, ...entries.byTag];
+  const overall = [...items.overall, ...entries.overall];
   return listMeasures(scope, overall).map(measure => {
     const currency = getCurrency(measure);
     return {
@@ -74,13 +77,14 @@ async function computeTagSeries(scope: FieldScope): Promise<SummarizedSeries[]> 
   });
 }
 
-async function readBothSources<Row>(
+async function readBothSources<Result>(
   { field, range }: FieldScope,
-  readRows: (filter: ValueFilter) => Promise<Row[]>,
-): Promise<Row[]> {
-  const itemRows = await readRows({ source: 'items', fields: [field], range });
-  const entryRows = await readRows({ source: 'entries', fields: [field], range });
-  return [...itemRows, ...entryRows];
+  readSource: (filter: ValueFilter) => Promise<Result>,
+): Promise<[items: Result, entries: Result]> {
+  return [
+    await readSource({ source: 'items', field, range }),
+    await readSource({ source: 'entries', field, range }),
+  ];
 }
 
 /** A count spans all currencies. Other results have one measure per currency, and at least one. */

@@ -9,6 +9,8 @@ import {
 import { createTestContext } from '../../../../test/createTestContext';
 import { sql } from '../../../db/sql';
 import { MAX_SCALED_VALUE } from '../../../domain/decimal';
+import { restoreItems } from '../../trash/operations/restoreItems';
+import { trashItems } from '../../trash/operations/trashItems';
 import { computeTotals } from './computeTotals';
 import { loadStatisticsScope } from './statisticsScope';
 
@@ -24,7 +26,7 @@ async function createPurchases() {
     buildField('Bought', 'date', { options: { isStatisticsDate: true } }),
   ]);
   return {
-    database: context.database,
+    context,
     addItem: (values: ValuesByLabel, overrides?: ItemOverrides) =>
       insertItem(context, category, { Title: 'Coffee', ...values }, overrides),
     getTotals: async (range = JANUARY) => computeTotals(await loadStatisticsScope(context, range)),
@@ -58,14 +60,14 @@ describe('computeTotals', () => {
   });
 
   it('adds 100,000 of the largest amount without overflow', async () => {
-    const { database, addItem, getTotals } = await createPurchases();
+    const { context, addItem, getTotals } = await createPurchases();
     await addItem({});
     // Generating the rows in SQL keeps the test fast.
-    await database.execute(sql`WITH RECURSIVE counter (id) AS (
+    await context.database.execute(sql`WITH RECURSIVE counter (id) AS (
         SELECT 1 UNION ALL SELECT id + 1 FROM counter LIMIT 100000)
       INSERT INTO repeat_entry (id, uuid, item_id, day, created_at, updated_at, note)
       SELECT counter.id, counter.id, item.id, '2027-01-05', 0, 0, '' FROM counter, item`);
-    await database.execute(sql`INSERT INTO repeat_entry_value
+    await context.database.execute(sql`INSERT INTO repeat_entry_value
         (entry_id, field_id, item_id, day, created_at, value_number, value_currency)
       SELECT entry.id, field.id, item_id, day, 0, ${MAX_SCALED_VALUE}, 'USD'
       FROM repeat_entry AS entry, field WHERE label = 'Price'`);
@@ -103,6 +105,26 @@ describe('computeTotals', () => {
     await addItem({ Price: 5 }, { entries, deletedAt: 1 });
 
     expect(await getTotals()).toEqual([]);
+  });
+
+  it('stops counting an item and its entries when it moves to Trash', async () => {
+    const { context, addItem, getTotals } = await createPurchases();
+    const entries = [{ day: '2027-01-05', values: { Price: 6 } }];
+    const item = await addItem({ Price: 5 }, { entries });
+
+    await trashItems(context, [item.id]);
+
+    expect(await getTotals()).toEqual([]);
+  });
+
+  it('counts an item and its entries again when it is restored from Trash', async () => {
+    const { context, addItem, getTotals } = await createPurchases();
+    const entries = [{ day: '2027-01-05', values: { Price: 6 } }];
+    const item = await addItem({ Price: 5 }, { entries, deletedAt: 1 });
+
+    await restoreItems(context, [item.id]);
+
+    expect(listSums(await getTotals())).toEqual([['USD', 1100n]]);
   });
 
   it('breaks a total down by field, largest first, with items and entries apart', async () => {

@@ -1,5 +1,4 @@
-import { aggregateByTime, type FieldAggregate } from '../../../db/statistics/aggregateRepository';
-import type { Field } from '../../../domain/field';
+import { type SourceAggregates, sumFieldsByTime } from '../../../db/statistics/aggregateRepository';
 import { compareDescending, mergeAggregates } from '../../../domain/statistics/aggregate';
 import { filterByCurrency, listCurrencies } from '../../../domain/statistics/currencyGroups';
 import { listTimeBuckets } from '../../../domain/statistics/dayRange';
@@ -9,46 +8,61 @@ import {
   listCategoryFields,
 } from '../../../domain/statistics/definition';
 import type { CurrencyTotal, FieldTotal, Subtotal } from '../../../domain/statistics/report';
-import { buildTimeSeries } from '../../../domain/statistics/series';
+import { buildTimeSeries, type TimeAggregate } from '../../../domain/statistics/series';
 import type { StatisticsScope } from './statisticsScope';
+
+type FieldSums = CategoryField & SourceAggregates;
 
 /** Sums own values and repeat entries per currency. Nothing is converted. */
 export async function computeTotals(scope: StatisticsScope): Promise<CurrencyTotal[]> {
-  const { executor, categories, defaultCurrency, range, grouping } = scope;
-  const categoryFields = listCategoryFields(categories, isInTotals);
-  const filter = { fields: categoryFields.map(({ field }) => field), range };
-  const allItems = await aggregateByTime(executor, { ...filter, source: 'items' }, grouping);
-  const allEntries = await aggregateByTime(executor, { ...filter, source: 'entries' }, grouping);
-  const buckets = listTimeBuckets(grouping);
+  const allSums = await listFieldSums(scope);
+  const buckets = listTimeBuckets(scope.grouping);
 
-  return listCurrencies([...allItems, ...allEntries], defaultCurrency).map(currency => {
-    const items = filterByCurrency(allItems, currency);
-    const entries = filterByCurrency(allEntries, currency);
-    const measure = { kind: 'amount', currency } as const;
+  return listCurrencies(listAggregates(allSums), scope.defaultCurrency).map(currency => {
+    const sums = allSums.map(fieldSums => ({
+      ...fieldSums,
+      items: filterByCurrency(fieldSums.items, currency),
+      entries: filterByCurrency(fieldSums.entries, currency),
+    }));
     return {
       currency,
-      series: buildTimeSeries([...items, ...entries], buckets, 'sum', measure),
-      breakdown: buildBreakdown(categoryFields, items, entries),
+      series: buildTimeSeries(listAggregates(sums), buckets, 'sum', { kind: 'amount', currency }),
+      breakdown: buildBreakdown(sums),
     };
   });
 }
 
-function buildBreakdown(
-  categoryFields: CategoryField[],
-  itemAggregates: FieldAggregate[],
-  entryAggregates: FieldAggregate[],
-): FieldTotal[] {
-  return categoryFields
-    .map(({ category, field }) => {
-      const items = computeSubtotal(itemAggregates, field);
-      const entries = computeSubtotal(entryAggregates, field);
+async function listFieldSums({
+  executor,
+  categories,
+  grouping,
+}: StatisticsScope): Promise<FieldSums[]> {
+  const categoryFields = listCategoryFields(categories, isInTotals);
+  const fieldIds = categoryFields.map(({ field }) => field.id);
+  const sumsByFieldId = await sumFieldsByTime(executor, fieldIds, grouping);
+  // A field that was deleted after the scope was read has no sums.
+  return categoryFields.flatMap(categoryField => {
+    const sums = sumsByFieldId.get(categoryField.field.id);
+    return sums ? { ...categoryField, ...sums } : [];
+  });
+}
+
+function listAggregates(sums: FieldSums[]): TimeAggregate[] {
+  return sums.flatMap(({ items, entries }) => [...items, ...entries]);
+}
+
+function buildBreakdown(sums: FieldSums[]): FieldTotal[] {
+  return sums
+    .map(({ category, field, ...aggregates }) => {
+      const items = computeSubtotal(aggregates.items);
+      const entries = computeSubtotal(aggregates.entries);
       return { category, field, items, entries, sum: items.sum + entries.sum };
     })
     .filter(({ items, entries }) => items.count + entries.count > 0)
     .sort((first, second) => compareDescending(first.sum, second.sum));
 }
 
-function computeSubtotal(aggregates: FieldAggregate[], field: Field): Subtotal {
-  const { count, sum } = mergeAggregates(aggregates.filter(({ fieldId }) => fieldId === field.id));
+function computeSubtotal(aggregates: TimeAggregate[]): Subtotal {
+  const { count, sum } = mergeAggregates(aggregates);
   return { count, sum };
 }

@@ -1,5 +1,5 @@
 import type { Executor } from '../../../db/database';
-import { aggregateByTime, type FieldAggregate } from '../../../db/statistics/aggregateRepository';
+import { aggregateByTime } from '../../../db/statistics/aggregateRepository';
 import type { ValueFilter } from '../../../db/statistics/filterSql';
 import {
   findBoundaryValue,
@@ -12,7 +12,7 @@ import { filterByCurrency, listCurrencies } from '../../../domain/statistics/cur
 import { type CategoryField, listCategoryFields } from '../../../domain/statistics/definition';
 import { getMeasure, isNumericField, type NumericField } from '../../../domain/statistics/measure';
 import type { Trend, TrendSelection, TrendValues } from '../../../domain/statistics/report';
-import { buildTimeline } from '../../../domain/statistics/series';
+import { buildTimeline, type TimeAggregate } from '../../../domain/statistics/series';
 import type { StatisticsScope } from './statisticsScope';
 
 export async function computeTrend(
@@ -28,9 +28,9 @@ export async function computeTrend(
   const source = await getTrendSource(executor, field.id);
   const item =
     selection.itemId === null ? null : await findTrendItem(executor, selection.itemId, category.id);
-  const filter = { source, fields: [field], range, itemId: item?.id };
+  const filter = { source, field, range, itemId: item?.id };
 
-  const allDays = await aggregateByTime(executor, filter, { ...grouping, unit: 'day' });
+  const allDays = await aggregateByTime(executor, filter, { ...grouping, unit: 'day' }, 'average');
   const currencies = listCurrencies(allDays, defaultCurrency);
   const currency = currencies.find(code => code === selection.currency) ?? currencies[0] ?? null;
   const values = await computeValues(executor, filter, field, filterByCurrency(allDays, currency));
@@ -54,7 +54,7 @@ async function computeValues(
   executor: Executor,
   filter: ValueFilter,
   field: NumericField,
-  aggregates: FieldAggregate[],
+  aggregates: TimeAggregate[],
 ): Promise<TrendValues | null> {
   const firstDay = aggregates[0];
   const lastDay = aggregates.at(-1);
@@ -70,7 +70,7 @@ async function computeValues(
 
   const measure = getMeasure(field, lastDay.currency);
   const averages = aggregates.map(aggregate => ({
-    day: aggregate.bucketStart,
+    day: aggregate.key,
     scaled: computeAverage(aggregate, measure),
   }));
   const { count, min, max } = mergeAggregates(aggregates);

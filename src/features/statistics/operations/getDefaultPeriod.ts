@@ -1,8 +1,6 @@
-import { listCategories } from '../../../db/categoryRepository';
 import { hasActivity } from '../../../db/statistics/activityRepository';
 import { addDays, type CalendarDay } from '../../../domain/calendarDay';
 import { getFirstWeekday } from '../../../domain/statistics/firstWeekday';
-import { isNumericField } from '../../../domain/statistics/measure';
 import { getCalendarPeriod, getPresetRange, type Period } from '../../../domain/statistics/period';
 import type { OperationContext } from '../../operationContext';
 
@@ -15,11 +13,10 @@ export async function getDefaultPeriod(
   today: CalendarDay,
 ): Promise<Period> {
   const firstWeekday = getFirstWeekday(services.deviceLocale.getLocaleInfo().regionCode);
-  const categories = await listCategories(database);
   const last12Months = getPresetRange('last12Months', today, firstWeekday);
   const hasHistory = await hasActivity(database, {
-    fields: categories.flatMap(category => category.fields).filter(isNumericField),
-    range: { start: last12Months.start, end: addDays(today, -MIN_HISTORY_DAY_COUNT) },
+    start: last12Months.start,
+    end: addDays(today, -MIN_HISTORY_DAY_COUNT),
   });
   return hasHistory
     ? { unit: 'custom', ...last12Months }

@@ -1,0 +1,93 @@
+import { concatenateArrays, groupBy } from '../../domain/collections';
+import { getOwnValuesDay } from '../../domain/item';
+import { getMatchKey, getSortKey } from '../../domain/valueKeys';
+import type { SqlValue } from '../../services/sqlite';
+import type { Transaction } from '../database';
+import { insertRows, insertSparseRows, type RowSet } from '../insertRows';
+import { buildListSql, type Sql, sql } from '../sql';
+import { encodeItemCopy, encodeValue, ITEM_COPY_COLUMNS, VALUE_COLUMNS } from '../valueColumns';
+import { deleteChildRows } from './deleteChildRows';
+import type { BatchItem } from './itemBatch';
+
+/** Selects the items' rows of `field_value` by its primary key, which starts with the field. */
+export function buildItemValuesSql(itemRowIds: Sql): Sql {
+  return sql`(field_id, item_id) IN (SELECT field.id, item.id
+    FROM item CROSS JOIN field USING (category_id) WHERE item.id IN ${itemRowIds})`;
+}
+
+/** Deletes the items' values and photo rows. */
+export async function deleteValueRows(
+  transaction: Transaction,
+  itemRowIds: readonly number[],
+): Promise<void> {
+  await transaction.execute(
+    sql`DELETE FROM field_value WHERE ${buildItemValuesSql(buildListSql(itemRowIds))}`,
+  );
+  await deleteChildRows(transaction, ['photo'], itemRowIds);
+}
+
+/** Inserts the items' values and photo rows. */
+export async function insertValueRows(
+  transaction: Transaction,
+  items: readonly BatchItem[],
+): Promise<void> {
+  await insertSparseRows(transaction, buildValueRowSet(items));
+  await insertRows(transaction, buildPhotoRowSet(items));
+}
+
+function buildValueRowSet(items: readonly BatchItem[]): RowSet {
+  const rows: SqlValue[][] = [];
+  for (const batchItem of items) {
+    const ownDay = getOwnValuesDay(batchItem.category, batchItem.item);
+    for (const { field, fieldRowId, ownValue, currentValue } of batchItem.filledFields) {
+      if (field.type === 'photo') continue;
+      const isSuperseded = ownValue !== undefined && ownValue !== currentValue;
+      for (const value of isSuperseded ? [ownValue, currentValue] : [currentValue]) {
+        const isCurrent = value === currentValue;
+        rows.push([
+          fieldRowId,
+          batchItem.itemRowId,
+          Number(isCurrent),
+          isCurrent ? getMatchKey(value) : null,
+          isCurrent ? getSortKey(field, value) : null,
+          value === ownValue ? ownDay : null,
+          ...encodeValue(value),
+          ...encodeItemCopy(value, batchItem),
+        ]);
+      }
+    }
+  }
+  // SQLite inserts rows faster in the order of their primary key.
+  const rowsByField = groupBy(rows, row => row[0]);
+  return {
+    table: 'field_value',
+    columns: [
+      'field_id',
+      'item_id',
+      'is_current',
+      'match_key',
+      'sort_key',
+      'day',
+      ...VALUE_COLUMNS,
+      ...ITEM_COPY_COLUMNS,
+    ],
+    rows: concatenateArrays([...rowsByField.values()]),
+  };
+}
+
+function buildPhotoRowSet(items: readonly BatchItem[]): RowSet {
+  const rows: SqlValue[][] = [];
+  for (const { itemRowId, filledFields } of items) {
+    for (const { fieldRowId, ownValue } of filledFields) {
+      if (ownValue?.type !== 'photo') continue;
+      for (const [index, { id, width, height, createdAt }] of ownValue.photos.entries()) {
+        rows.push([itemRowId, fieldRowId, index, id, width, height, createdAt]);
+      }
+    }
+  }
+  return {
+    table: 'photo',
+    columns: ['item_id', 'field_id', 'sort_order', 'uuid', 'width', 'height', 'created_at'],
+    rows,
+  };
+}
