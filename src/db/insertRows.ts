@@ -28,7 +28,8 @@ export async function insertRows(
 
 /**
  * Like `insertRows`, in any order, for rows that are mostly null. Preparing a statement takes time
- * per parameter, so rows with the same non-null columns are inserted together, without the others.
+ * per parameter, so rows with the same non-null columns are inserted together. A null
+ * therefore stores the column's default.
  */
 export async function insertSparseRows(
   transaction: Transaction,

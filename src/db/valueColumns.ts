@@ -101,5 +101,9 @@ export function decodeValue(json: string): { fieldId: string; value: FieldValue 
 /** Decodes the result of `json_group_array(VALUE_TUPLE)`. */
 export function decodeValues(json: string): FieldValues {
   const tuples: ValueTuple[] = JSON.parse(json);
-  return Object.fromEntries(tuples.map(tuple => [tuple[0], decodeTuple(tuple)]));
+  const values: FieldValues = {};
+  for (const tuple of tuples) {
+    values[tuple[0]] = decodeTuple(tuple);
+  }
+  return values;
 }

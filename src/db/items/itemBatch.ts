@@ -1,9 +1,10 @@
+import type { CalendarDay } from '../../domain/calendarDay';
 import { type Category, getCategoryById } from '../../domain/category';
 import { groupBy } from '../../domain/collections';
 import { computeCurrentValues, type DatedValues } from '../../domain/currentValues';
 import type { Field } from '../../domain/field';
 import type { FieldValue } from '../../domain/fieldValue';
-import type { Item } from '../../domain/item';
+import { getOwnValuesDay, type Item } from '../../domain/item';
 import { getTagKey } from '../../domain/tags';
 import type { Transaction } from '../database';
 import { allocateRowIds, type GetRowId, loadDefinitionRowIds } from '../rowIds';
@@ -11,7 +12,7 @@ import { createHistoryOwners, type HistoryOwners, type OwnerItem } from './histo
 import { listItemCategories } from './readItems';
 
 /** A field that is not empty. `ownValue` is `currentValue` itself unless an entry supplies that. */
-interface FilledField {
+export interface FilledField {
   field: Field;
   fieldRowId: number;
   ownValue: FieldValue | undefined;
@@ -28,6 +29,7 @@ export interface BatchItem extends OwnerItem {
   item: Item;
   category: Category;
   categoryRowId: number;
+  valuesDay: CalendarDay;
   filledFields: FilledField[];
   currentValues: FieldValue[];
   tags: CurrentTag[];
@@ -104,6 +106,7 @@ export async function prepareItemBatch(
       itemRowId: getRowId(item.id),
       category,
       categoryRowId: getDefinitionRowId(category.id),
+      valuesDay: getOwnValuesDay(category, item),
       filledFields,
       currentValues: filledFields.map(({ currentValue }) => currentValue),
       tags,

@@ -13,6 +13,7 @@ const ITEM_COLUMNS = [
   'title_key',
   'alert_day',
   'tag_keys',
+  'values_day',
   'created_at',
   'created_day',
   'updated_at',
@@ -20,7 +21,7 @@ const ITEM_COLUMNS = [
 ];
 
 function buildItemRow(batchItem: BatchItem): SqlValue[] {
-  const { item, itemRowId, category, categoryRowId, currentValues, tagKeysJson } = batchItem;
+  const { item, itemRowId, category, categoryRowId, currentValues } = batchItem;
   const title = getItemTitle(category, item);
   const alertValues = currentValues.filter(value => value.type === 'alertDate');
   return [
@@ -30,7 +31,8 @@ function buildItemRow(batchItem: BatchItem): SqlValue[] {
     title,
     getNaturalSortKey(title),
     alertValues.map(value => value.day).sort()[0] ?? null,
-    tagKeysJson,
+    batchItem.tagKeysJson,
+    batchItem.valuesDay,
     item.createdAt,
     item.createdDay,
     item.updatedAt,

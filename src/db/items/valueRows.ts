@@ -1,5 +1,5 @@
 import { concatenateArrays, groupBy } from '../../domain/collections';
-import { getOwnValuesDay } from '../../domain/item';
+import type { FieldValue } from '../../domain/fieldValue';
 import { getMatchKey, getSortKey } from '../../domain/valueKeys';
 import type { SqlValue } from '../../services/sqlite';
 import type { Transaction } from '../database';
@@ -7,7 +7,19 @@ import { insertRows, insertSparseRows, type RowSet } from '../insertRows';
 import { buildListSql, type Sql, sql } from '../sql';
 import { encodeItemCopy, encodeValue, ITEM_COPY_COLUMNS, VALUE_COLUMNS } from '../valueColumns';
 import { deleteChildRows } from './deleteChildRows';
-import type { BatchItem } from './itemBatch';
+import type { BatchItem, FilledField } from './itemBatch';
+
+const FIELD_VALUE_COLUMNS = [
+  'field_id',
+  'item_id',
+  'is_superseded',
+  'is_from_entry',
+  'match_key',
+  'sort_key',
+  'day',
+  ...VALUE_COLUMNS,
+  ...ITEM_COPY_COLUMNS,
+];
 
 /** Selects the items' rows of `field_value` by its primary key, which starts with the field. */
 export function buildItemValuesSql(itemRowIds: Sql): Sql {
@@ -37,42 +49,40 @@ export async function insertValueRows(
 
 function buildValueRowSet(items: readonly BatchItem[]): RowSet {
   const rows: SqlValue[][] = [];
-  for (const batchItem of items) {
-    const ownDay = getOwnValuesDay(batchItem.category, batchItem.item);
-    for (const { field, fieldRowId, ownValue, currentValue } of batchItem.filledFields) {
+  for (const item of items) {
+    for (const filledField of item.filledFields) {
+      const { field, ownValue, currentValue } = filledField;
       if (field.type === 'photo') continue;
-      const isSuperseded = ownValue !== undefined && ownValue !== currentValue;
-      for (const value of isSuperseded ? [ownValue, currentValue] : [currentValue]) {
-        const isCurrent = value === currentValue;
-        rows.push([
-          fieldRowId,
-          batchItem.itemRowId,
-          Number(isCurrent),
-          isCurrent ? getMatchKey(value) : null,
-          isCurrent ? getSortKey(field, value) : null,
-          value === ownValue ? ownDay : null,
-          ...encodeValue(value),
-          ...encodeItemCopy(value, batchItem),
-        ]);
+      rows.push(buildValueRow(item, filledField, currentValue));
+      if (ownValue && ownValue !== currentValue) {
+        rows.push(buildValueRow(item, filledField, ownValue));
       }
     }
   }
   // SQLite inserts rows faster in the order of their primary key.
-  const rowsByField = groupBy(rows, row => row[0]);
-  return {
-    table: 'field_value',
-    columns: [
-      'field_id',
-      'item_id',
-      'is_current',
-      'match_key',
-      'sort_key',
-      'day',
-      ...VALUE_COLUMNS,
-      ...ITEM_COPY_COLUMNS,
-    ],
-    rows: concatenateArrays([...rowsByField.values()]),
-  };
+  const rowsByField = groupBy(rows, ([fieldRowId]) => fieldRowId);
+  const orderedRows = concatenateArrays([...rowsByField.values()]);
+  return { table: 'field_value', columns: FIELD_VALUE_COLUMNS, rows: orderedRows };
+}
+
+function buildValueRow(
+  item: BatchItem,
+  { field, fieldRowId, ownValue, currentValue }: FilledField,
+  value: FieldValue,
+): SqlValue[] {
+  const isOwn = value === ownValue;
+  const isCurrent = value === currentValue;
+  return [
+    fieldRowId,
+    item.itemRowId,
+    isCurrent ? null : 1,
+    isOwn ? null : 1,
+    isCurrent ? getMatchKey(value) : null,
+    isCurrent ? getSortKey(field, value) : null,
+    isOwn && 'scaled' in value ? item.valuesDay : null,
+    ...encodeValue(value),
+    ...encodeItemCopy(value, item),
+  ];
 }
 
 function buildPhotoRowSet(items: readonly BatchItem[]): RowSet {

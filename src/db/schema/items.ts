@@ -6,14 +6,14 @@ const VALUE_COLUMN_DEFINITIONS = `value_text TEXT,
     value_bool INTEGER,
     value_list TEXT`;
 
-/** In rows that statistics aggregate, copies of the item's columns, so that an index covers them. */
+/** A row with a value_number repeats these columns of its item, so that an index covers them. */
 const ITEM_COPY_DEFINITIONS = `item_tag_keys TEXT,
     item_deleted_at INTEGER`;
 
 /** What the user records. */
 export const ITEM_SCHEMA = [
-  // Derived from the item's current values: title, title_key, alert_day (the earliest alert date)
-  // and tag_keys (a sorted JSON array of the distinct keys of its tags).
+  // Derived from the item's values: title, title_key, alert_day (the earliest alert date), tag_keys
+  // (a sorted JSON array of its current tags' distinct keys) and values_day (its date in statistics).
   `CREATE TABLE item (
     id INTEGER PRIMARY KEY,
     category_id INTEGER NOT NULL REFERENCES category,
@@ -22,6 +22,7 @@ export const ITEM_SCHEMA = [
     created_at INTEGER NOT NULL,
     updated_at INTEGER NOT NULL,
     created_day TEXT NOT NULL,
+    values_day TEXT NOT NULL,
     alert_day TEXT,
     uuid TEXT NOT NULL UNIQUE,
     title TEXT NOT NULL,
@@ -29,21 +30,22 @@ export const ITEM_SCHEMA = [
   ) STRICT`,
 
   // Most rows are both an item's own value and its current value. Where an entry supplies the
-  // current value, the field has a row for each. Only an own value has a day, its date in
-  // statistics. The key starts with the field, so that a condition scans only its field's rows.
+  // current value, one row has is_from_entry and the own value has is_superseded. An own number has
+  // its item's values_day. The key starts with the field, so that a condition scans only its rows.
   `CREATE TABLE field_value (
     field_id INTEGER NOT NULL REFERENCES field ON DELETE CASCADE,
     item_id INTEGER NOT NULL,
-    is_current INTEGER NOT NULL,
+    is_superseded INTEGER NOT NULL DEFAULT 0,
+    is_from_entry INTEGER NOT NULL DEFAULT 0,
     match_key ANY,
     sort_key ANY,
     day TEXT,
     ${VALUE_COLUMN_DEFINITIONS},
     ${ITEM_COPY_DEFINITIONS},
-    PRIMARY KEY (field_id, item_id, is_current)
+    PRIMARY KEY (field_id, item_id, is_superseded)
   ) STRICT, WITHOUT ROWID`,
-  `CREATE VIEW own_value AS SELECT * FROM field_value WHERE day IS NOT NULL`,
-  `CREATE VIEW current_value AS SELECT * FROM field_value WHERE is_current = 1`,
+  `CREATE VIEW own_value AS SELECT * FROM field_value WHERE is_from_entry = 0`,
+  `CREATE VIEW current_value AS SELECT * FROM field_value WHERE is_superseded = 0`,
   // A foreign key on item_id would scan the whole table for each deleted item.
   `CREATE TRIGGER delete_values_of_item AFTER DELETE ON item BEGIN
     DELETE FROM field_value WHERE item_id = OLD.id

@@ -5,11 +5,6 @@ import type { ValueSource } from '../../domain/statistics/report';
 import { buildRowIdSql } from '../rowIds';
 import { type Sql, sql } from '../sql';
 
-const VALUE_TABLES: Record<ValueSource, Sql> = {
-  items: sql`own_value`,
-  entries: sql`repeat_entry_value`,
-};
-
 /** Must equal the expression in the `_by_month` indexes. */
 export const MONTH = sql`substr(day, 1, 7)`;
 
@@ -31,8 +26,9 @@ function buildRangeSql(range: DayRange): Sql {
 
 /** A subquery of a number or amount field's values outside Trash, in `range` if one is given. */
 export function buildNumbersSql(source: ValueSource, fieldRowId: Sql, range?: DayRange): Sql {
+  const table = source === 'items' ? sql`field_value` : sql`repeat_entry_value`;
   // SQLite uses a partial index only if the query repeats its condition.
-  return sql`(SELECT * FROM ${VALUE_TABLES[source]}
+  return sql`(SELECT * FROM ${table}
     WHERE value_number IS NOT NULL AND day IS NOT NULL AND item_deleted_at IS NULL
       AND field_id = ${fieldRowId} AND ${range ? buildRangeSql(range) : sql`TRUE`})`;
 }
@@ -42,10 +38,13 @@ export function buildNumbersSql(source: ValueSource, fieldRowId: Sql, range?: Da
  * checkbox that is off equals one that was never touched, so it is no value.
  */
 function buildOtherValuesSql(source: ValueSource, fieldRowId: Sql, range: DayRange): Sql {
-  return sql`(SELECT item_id, day, value_currency, tag_keys AS item_tag_keys FROM item
-    CROSS JOIN ${VALUE_TABLES[source]} ON item_id = item.id AND field_id = ${fieldRowId}
+  const [table, day] =
+    source === 'items' ? [sql`own_value`, sql`values_day`] : [sql`repeat_entry_value`, sql`day`];
+  return sql`(SELECT item_id, ${day} AS day, value_currency, tag_keys AS item_tag_keys
+    FROM item CROSS JOIN ${table} ON item_id = item.id AND field_id = ${fieldRowId}
     WHERE category_id = (SELECT category_id FROM field WHERE id = ${fieldRowId})
-      AND deleted_at IS NULL AND value_bool IS NOT 0 AND ${buildRangeSql(range)})`;
+      AND deleted_at IS NULL AND value_bool IS NOT 0
+      AND ${day} BETWEEN ${range.start} AND ${range.end})`;
 }
 
 /** A subquery of the matching values outside Trash. SQLite flattens it into the outer query. */

@@ -2,23 +2,22 @@ import { deleteAllRecords, runBulkInsert } from '../../../db/backup/restoreRepos
 import type { Transaction } from '../../../db/database';
 import { listAllPhotoIds } from '../../../db/photoRepository';
 import { writeSettings } from '../../../db/settingsRepository';
-import { decodeCheckedItems } from '../../../domain/backup/format/dataRecord';
 import { omitPhotos } from '../../../domain/backup/omitPhotos';
 import {
   addCount,
   type RestoreMode,
   type RestoreResult,
 } from '../../../domain/backup/restoreResult';
+import type { ItemRecord } from '../../../domain/item';
 import { reportProgress, type TaskOptions } from '../../../domain/progress';
 import type { Settings } from '../../../domain/settings';
 import { runWithFreeSpace } from '../../files/operations/storage';
 import type { OperationContext } from '../../operationContext';
 import { discardPhotoFiles } from '../../photos/operations/photoFiles';
 import { cacheSettings } from '../../settings/operations/cacheSettings';
-import type { CheckedBackup } from './checkBackup';
+import { type CheckedBackup, forEachItemBatch } from './checkBackup';
 import { runWithInstalledPhotos } from './installPhotos';
 import { openMergeWriter } from './mergeWriter';
-import { readDataRecords } from './readDataRecords';
 import type { StagedPhotos } from './stagePhotos';
 
 interface ApplyRequest {
@@ -43,14 +42,14 @@ async function mergeRecords(
 ): Promise<RestoreResult> {
   const now = context.services.clock.now();
   const damagedIds = new Set(photos.damagedIds);
+  const omitDamagedPhotos = (item: ItemRecord) => ({
+    ...item,
+    values: omitPhotos(item.values, photoId => damagedIds.has(photoId)),
+  });
   const writer = await openMergeWriter(transaction, backup.definitions, now);
   let completedCount = 0;
-  await readDataRecords(context, backup.dataPath, async elements => {
-    const items = decodeCheckedItems(elements).map(item => ({
-      ...item,
-      values: omitPhotos(item.values, photoId => damagedIds.has(photoId)),
-    }));
-    await writer.mergeItems(items);
+  await forEachItemBatch(context, backup, async items => {
+    await writer.mergeItems(damagedIds.size > 0 ? items.map(omitDamagedPhotos) : items);
     completedCount += items.length;
     await reportProgress(task, { completedCount, totalCount: backup.counts.items });
   });

@@ -1,4 +1,4 @@
-import { decodeRecord } from '../../../domain/backup/format/dataRecord';
+import { decodeCheckedItems, decodeRecord } from '../../../domain/backup/format/dataRecord';
 import { DATA_ENTRY_NAME } from '../../../domain/backup/format/entryNames';
 import type { BackupCounts } from '../../../domain/backup/format/manifest';
 import {
@@ -6,6 +6,7 @@ import {
   createRecordValidator,
 } from '../../../domain/backup/format/recordValidator';
 import { AppError } from '../../../domain/errors';
+import type { ItemRecord } from '../../../domain/item';
 import { reportProgress, type TaskOptions } from '../../../domain/progress';
 import { runWithFreeSpace } from '../../files/operations/storage';
 import type { OperationContext } from '../../operationContext';
@@ -14,6 +15,9 @@ import { moveEntryToFile } from './entryFiles';
 import type { BackupKey } from './envelope';
 import type { OpenedBackup } from './openBackup';
 import { readDataRecords } from './readDataRecords';
+
+/** The items of a file up to this size stay in memory, so that a restore decodes them only once. */
+const MAX_RETAINED_BYTE_COUNT = 16 * 1024 * 1024;
 
 interface CheckRequest {
   backup: OpenedBackup;
@@ -26,6 +30,8 @@ export interface CheckedBackup extends OpenedBackup, BackupContents {
   /** The authenticated plaintext of `data.json`. */
   dataPath: string;
   dataByteCount: number;
+  /** Null for a large file, whose items must be read from `dataPath` again. */
+  itemBatches: ItemRecord[][] | null;
 }
 
 function assertSameCounts(actual: BackupCounts, declared: BackupCounts): void {
@@ -53,14 +59,32 @@ export async function checkBackup(
   });
 
   const validator = createRecordValidator();
+  const itemBatches: ItemRecord[][] | null = dataByteCount <= MAX_RETAINED_BYTE_COUNT ? [] : null;
   let completedCount = 0;
   await readDataRecords(context, dataPath, elements => {
     const records = elements.map(decodeRecord);
     records.forEach(validator.addRecord);
-    completedCount += records.filter(record => record.kind === 'item').length;
+    const items = records.filter(record => record.kind === 'item').map(record => record.content);
+    itemBatches?.push(items);
+    completedCount += items.length;
     return reportProgress(task, { completedCount, totalCount: manifest.counts.items });
   });
   const contents = validator.getContents();
   assertSameCounts(contents.counts, manifest.counts);
-  return { ...backup, ...contents, key, dataPath, dataByteCount };
+  return { ...backup, ...contents, key, dataPath, dataByteCount, itemBatches };
+}
+
+export async function forEachItemBatch(
+  context: OperationContext,
+  { dataPath, itemBatches }: CheckedBackup,
+  handleBatch: (items: ItemRecord[]) => Promise<void>,
+): Promise<void> {
+  if (!itemBatches) {
+    return readDataRecords(context, dataPath, elements =>
+      handleBatch(decodeCheckedItems(elements)),
+    );
+  }
+  for (const items of itemBatches) {
+    await handleBatch(items);
+  }
 }

@@ -70,6 +70,18 @@ it('reproduces items that span several batches and chunks', async () => {
   expect(await readStoredData(await cloneDevice(source))).toEqual(await readStoredData(source));
 });
 
+it('reproduces items that are too large to stay in memory between checking and writing', async () => {
+  const source = await createTestContext();
+  const category = await insertCategory(source, 'Diary');
+  const entries = Array(40).fill({ day: '2027-01-01', values: {}, note: 'x'.repeat(50_000) });
+  const records = Array.from({ length: 9 }, (_, index) =>
+    buildItemRecord(category, { Title: `Volume ${index}` }, { entries }),
+  );
+  await insertItemRecords(source, records);
+
+  expect(await readStoredData(await cloneDevice(source))).toEqual(await readStoredData(source));
+});
+
 describe('encrypted photos of 3 MB', () => {
   async function transferPhotos() {
     const [source, target] = [await createTestContext(), await createTestContext()];
