@@ -28,14 +28,14 @@ export interface FieldInputProps extends Partial<InputRowProps> {
 /** The row of a group that edits one field. */
 export function FieldInput({
   field,
-  label = field.label,
+  label,
   draft,
   keyboard,
   onChange,
   onAddPhotos,
   ...rowProps
 }: FieldInputProps): ReactElement {
-  const props = { ...rowProps, label, onChange };
+  const props = { ...rowProps, label: label ?? field.label, onChange };
 
   switch (draft.type) {
     case 'text':

@@ -8,8 +8,8 @@ import type { ItemSummary } from '../../domain/itemQuery';
 import { buildExcerpt } from '../../domain/snippet';
 import { countDaysUntilPurge } from '../../domain/trash';
 import { useFormatters } from '../../i18n/useFormatters';
-import { useServices } from '../../services/ServicesContext';
 import { useCategories } from '../../store/useCategories';
+import { useNow } from '../../store/useNow';
 import { useSettings } from '../../store/useSettings';
 import { useToday } from '../../store/useToday';
 import { type BadgeContent, useDueBadgeContent } from './DueBadge';
@@ -28,7 +28,7 @@ interface CardContent {
 export function useCardContent({ categoryId, values, deletedAt }: ItemSummary): CardContent {
   const { t } = useTranslation();
   const { formatMonthDay, formatValue } = useFormatters();
-  const { clock } = useServices();
+  const now = useNow();
   const { trashRetentionDays } = useSettings();
   const today = useToday();
   const category = useCategories().find(({ id }) => id === categoryId);
@@ -46,7 +46,7 @@ export function useCardContent({ categoryId, values, deletedAt }: ItemSummary): 
     return { category, detail, badge: dueBadge };
   }
 
-  const dayCount = countDaysUntilPurge(deletedAt, clock.now(), trashRetentionDays);
+  const dayCount = countDaysUntilPurge(deletedAt, now, trashRetentionDays);
   return {
     category,
     detail: t('trash.deletedOn', { day: formatMonthDay(toCalendarDay(deletedAt)) }),

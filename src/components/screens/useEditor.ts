@@ -21,10 +21,11 @@ export function useEditor(isDirty: boolean): Editor {
   const { isSubmitting, submitCount, submit } = useSubmit();
   const isClosedRef = useRef(false);
 
-  function close(navigate = () => navigation.goBack()) {
+  function close(navigate?: () => void) {
     if (isClosedRef.current) return;
     isClosedRef.current = true;
-    navigate();
+    if (navigate) navigate();
+    else navigation.goBack();
   }
 
   async function save(onSave: () => unknown) {

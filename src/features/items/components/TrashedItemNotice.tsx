@@ -6,7 +6,7 @@ import { Banner } from '../../../components/primitives/Banner';
 import { Button } from '../../../components/primitives/Button';
 import { InsetRow } from '../../../components/primitives/Inset';
 import { countDaysUntilPurge } from '../../../domain/trash';
-import { useServices } from '../../../services/ServicesContext';
+import { useNow } from '../../../store/useNow';
 import { useSettings } from '../../../store/useSettings';
 import { spacing } from '../../../theme/tokens';
 import { useRestoreItemsMutation } from '../../trash/api';
@@ -15,13 +15,13 @@ import { useLeaveScreen } from '../hooks/useLeaveScreen';
 
 export function TrashedItemNotice({ itemId, deletedAt }: { itemId: string; deletedAt: number }) {
   const { t } = useTranslation();
-  const { clock } = useServices();
+  const now = useNow();
   const { trashRetentionDays } = useSettings();
   const showSnackbar = useSnackbar();
   const leaveScreen = useLeaveScreen();
   const [restoreItems] = useRestoreItemsMutation();
   const deletePermanently = useDeletePermanently();
-  const dayCount = countDaysUntilPurge(deletedAt, clock.now(), trashRetentionDays);
+  const dayCount = countDaysUntilPurge(deletedAt, now, trashRetentionDays);
 
   async function handleRestore() {
     await restoreItems([itemId]).unwrap();

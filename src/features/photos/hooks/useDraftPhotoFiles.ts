@@ -20,17 +20,17 @@ export function useDraftPhotoFiles() {
     };
   }, [context, photoIds]);
 
-  function addPhotos(photos: readonly Photo[]): void {
-    photos.forEach(photo => photoIds.add(photo.id));
-    // An import can finish after its editor has closed.
-    if (!isMountedRef.current) retainPhotos([]);
-  }
-
   /** Removes the files of every draft photo that is not in `photos`. */
   function retainPhotos(photos: readonly Photo[]): void {
     const removedIds = [...photoIds].filter(id => !photos.some(photo => photo.id === id));
     removedIds.forEach(id => photoIds.delete(id));
     void discardPhotoFiles(context, removedIds);
+  }
+
+  function addPhotos(photos: readonly Photo[]): void {
+    photos.forEach(photo => photoIds.add(photo.id));
+    // An import can finish after its editor has closed.
+    if (!isMountedRef.current) retainPhotos([]);
   }
 
   /**

@@ -35,11 +35,9 @@ export function usePhotoImport(form: FieldForm, draftFiles: DraftPhotoFiles) {
   async function addPhotos(fieldId: string, source: PhotoSource, maxCount: number) {
     const pendingImport = importIntoField(fieldId, source, maxCount);
     setPendingImports(imports => [...imports, pendingImport]);
-    try {
-      await pendingImport;
-    } finally {
-      setPendingImports(imports => imports.filter(other => other !== pendingImport));
-    }
+    await pendingImport.finally(() =>
+      setPendingImports(imports => imports.filter(other => other !== pendingImport)),
+    );
   }
 
   /** Resolves with false if a photo was not added. The caller of `addPhotos` shows its errors. */
