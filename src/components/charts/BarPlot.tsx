@@ -4,7 +4,7 @@ import { styled } from 'styled-components/native';
 import type { SeriesPoint } from '../../domain/statistics/series';
 import { getTintColor } from '../../theme/colorFunctions';
 import type { ChartLayout } from './chartLayout';
-import { getPlotProps } from './plotProps';
+import { getPlotProps, renderNoLabel } from './plotProps';
 
 const UNSELECTED_OPACITY = 0.35;
 
@@ -24,6 +24,7 @@ export function BarPlot({ layout, color, selectedPoint }: BarPlotProps) {
     value: bar.y < baselineY ? bar.height : -bar.height,
     spacing: (bars[index + 1]?.x ?? plotWidth) - bar.x - bar.width,
     frontColor: bar.point === selectedPoint ? color : unselectedColor,
+    labelComponent: renderNoLabel,
   }));
 
   // The library's plot extends plotBottom above and below its baseline, which moves to baselineY.

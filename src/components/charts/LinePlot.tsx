@@ -6,7 +6,7 @@ import { styled, useTheme } from 'styled-components/native';
 import { ChartDot } from './ChartDot';
 import type { ChartLayout } from './chartLayout';
 import { hasValue } from './marks';
-import { getPlotProps } from './plotProps';
+import { getPlotProps, renderNoLabel } from './plotProps';
 
 interface LinePlotProps {
   layout: ChartLayout;
@@ -38,6 +38,7 @@ function Line({ layout, color }: LinePlotProps) {
   const data = marks.map(({ x, y }, index) => ({
     value: y === null ? undefined : plotBottom - y,
     spacing: (marks[index + 1]?.x ?? plotWidth) - x,
+    labelComponent: renderNoLabel,
   }));
 
   return (

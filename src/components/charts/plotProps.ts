@@ -19,3 +19,8 @@ export function getPlotProps(width: number, height: number) {
     animationDuration: 0,
   };
 }
+
+/** The `labelComponent` of each data point, for which the library would draw an empty text. */
+export function renderNoLabel() {
+  return null;
+}

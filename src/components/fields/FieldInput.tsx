@@ -50,7 +50,7 @@ export function FieldInput({
     case 'amount': {
       const currencyChip = (
         <CurrencyChip
-          label={label}
+          label={props.label}
           currency={draft.currency}
           onChange={currency => onChange({ ...draft, currency })}
         />

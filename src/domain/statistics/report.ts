@@ -81,14 +81,21 @@ export interface CustomStatisticReport {
   result: StatisticResult;
 }
 
-export interface StatisticsReport {
+/** The figures at the top of the screen, which are read first. */
+export interface StatisticsOverview {
   period: Period;
   /** Whether any item exists outside Trash, in any period. */
   hasItems: boolean;
   itemsAdded: SummarizedSeries;
   entries: SummarizedSeries;
   totals: CurrencyTotal[];
+}
+
+export interface StatisticsDetails {
+  period: Period;
   /** Null if no category has a number or amount field. */
   trend: Trend | null;
   customStatistics: CustomStatisticReport[];
 }
+
+export type StatisticsReport = StatisticsOverview & StatisticsDetails;

@@ -4,7 +4,7 @@ import { baseApi } from '../../store/baseApi';
 import { toQueryFn } from '../../store/toQueryFn';
 import { deleteStatistic, restoreStatistic } from './operations/deleteStatistic';
 import { getDefaultPeriod } from './operations/getDefaultPeriod';
-import { getStatisticsReport } from './operations/getStatisticsReport';
+import { getStatisticsDetails, getStatisticsOverview } from './operations/getStatisticsReport';
 import { previewStatistic } from './operations/previewStatistic';
 import { saveStatistic } from './operations/saveStatistic';
 
@@ -14,8 +14,12 @@ const statisticsApi = baseApi.injectEndpoints({
       queryFn: toQueryFn(getDefaultPeriod),
       providesTags: ['Categories', 'Items'],
     }),
-    getStatisticsReport: build.query({
-      queryFn: toQueryFn(getStatisticsReport),
+    getStatisticsOverview: build.query({
+      queryFn: toQueryFn(getStatisticsOverview),
+      providesTags: ['Categories', 'Items', 'Settings'],
+    }),
+    getStatisticsDetails: build.query({
+      queryFn: toQueryFn(getStatisticsDetails),
       providesTags: ['Categories', 'Items', 'Settings', 'Statistics'],
     }),
     previewStatistic: build.query({
@@ -45,7 +49,8 @@ const statisticsApi = baseApi.injectEndpoints({
 
 export const {
   useGetDefaultPeriodQuery,
-  useGetStatisticsReportQuery,
+  useGetStatisticsOverviewQuery,
+  useGetStatisticsDetailsQuery,
   usePreviewStatisticQuery,
   useListTrendItemsQuery,
   useSaveStatisticMutation,

@@ -11,13 +11,14 @@ const COMPOSED_CHARACTER = /[\u1100-\u11ff\u3040-\u30ff\u3130-\u318f\uac00-\ud7a
  * syllables match nothing and would empty the list between keystrokes.
  */
 export function useSearchText(typedText: string): string {
-  const [searchText, setSearchText] = useState(() => cleanSearchText(typedText));
+  const searchText = cleanSearchText(typedText);
+  const [settledText, setSettledText] = useState(searchText);
+  if (settledText !== searchText && !COMPOSED_CHARACTER.test(typedText)) setSettledText(searchText);
 
   useEffect(() => {
-    const delay = COMPOSED_CHARACTER.test(typedText) ? COMPOSITION_DEBOUNCE_MS : 0;
-    const timer = setTimeout(() => setSearchText(cleanSearchText(typedText)), delay);
+    const timer = setTimeout(() => setSettledText(searchText), COMPOSITION_DEBOUNCE_MS);
     return () => clearTimeout(timer);
-  }, [typedText]);
+  }, [searchText]);
 
-  return searchText;
+  return settledText;
 }

@@ -6,7 +6,7 @@ import { Group } from '../../../components/lists/Group';
 import { SectionHeader } from '../../../components/lists/SectionHeader';
 import { CountTile } from '../../../components/primitives/CountTile';
 import { InsetRow } from '../../../components/primitives/Inset';
-import type { StatisticsReport } from '../../../domain/statistics/report';
+import type { StatisticsOverview } from '../../../domain/statistics/report';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { tileColors } from '../../../theme/tokens';
 import { ChartBlock } from './ChartBlock';
@@ -24,18 +24,18 @@ const COUNTERS = [
   { key: 'entries', labelKey: 'statistics.repeatEntries', icon: 'repeat', color: tileColors.teal },
 ] as const;
 
-function useCounters(report: StatisticsReport) {
+function useCounters(overview: StatisticsOverview) {
   const { t } = useTranslation();
   const formatters = useFormatters();
   return COUNTERS.map(({ key, labelKey, icon, color }) => {
-    const series = report[key];
+    const series = overview[key];
     const value = formatMeasure(series.overallValue, series.measure, formatters);
     return { key, label: t(labelKey), icon, color, series, value };
   });
 }
 
-export function ActivityTiles({ report }: { report: StatisticsReport }) {
-  const counters = useCounters(report);
+export function ActivityTiles({ overview }: { overview: StatisticsOverview }) {
+  const counters = useCounters(overview);
   return (
     <InsetRow>
       {counters.map(({ key, label, icon, color, value }) => (
@@ -46,9 +46,9 @@ export function ActivityTiles({ report }: { report: StatisticsReport }) {
 }
 
 /** Charts the counts above zero. The tiles already show a count of zero. */
-export function ActivitySection({ report }: { report: StatisticsReport }) {
+export function ActivitySection({ overview }: { overview: StatisticsOverview }) {
   const { t } = useTranslation();
-  const counters = useCounters(report).filter(({ series }) => series.overallValue !== 0n);
+  const counters = useCounters(overview).filter(({ series }) => series.overallValue !== 0n);
   if (counters.length === 0) return null;
   return (
     <>

@@ -3,17 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { ActionRow } from '../../../components/lists/ActionRow';
 import { Group } from '../../../components/lists/Group';
 import { SectionHeader } from '../../../components/lists/SectionHeader';
-import type { StatisticsReport } from '../../../domain/statistics/report';
+import type { StatisticsDetails } from '../../../domain/statistics/report';
 import { MessageBlock } from './MessageBlock';
 import { StatisticCard } from './StatisticCard';
 
 interface CustomStatisticsSectionProps {
-  report: StatisticsReport;
+  details: StatisticsDetails;
   onCreate: () => void;
 }
 
 export function CustomStatisticsSection({
-  report: { customStatistics, period },
+  details: { customStatistics, period },
   onCreate,
 }: CustomStatisticsSectionProps) {
   const { t } = useTranslation();

@@ -9,14 +9,14 @@ import { Row } from '../../../components/lists/Row';
 import { SectionHeader } from '../../../components/lists/SectionHeader';
 import { Icon } from '../../../components/primitives/Icon';
 import { Touchable } from '../../../components/primitives/Touchable';
-import type { CurrencyTotal, StatisticsReport } from '../../../domain/statistics/report';
+import type { CurrencyTotal, StatisticsOverview } from '../../../domain/statistics/report';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { BreakdownSheet } from './BreakdownSheet';
 import { ChartBlock } from './ChartBlock';
 import { Figure } from './Figure';
 import { MessageBlock } from './MessageBlock';
 
-export function TotalsSection({ report: { totals, period } }: { report: StatisticsReport }) {
+export function TotalsSection({ overview: { totals, period } }: { overview: StatisticsOverview }) {
   const { t } = useTranslation();
   const [openTotal, setOpenTotal] = useState<CurrencyTotal | null>(null);
 

@@ -6,7 +6,7 @@ import { Row } from '../../../components/lists/Row';
 import { SectionHeader } from '../../../components/lists/SectionHeader';
 import {
   DEFAULT_TREND_SELECTION,
-  type StatisticsReport,
+  type StatisticsDetails,
   type TrendSelection,
 } from '../../../domain/statistics/report';
 import { MessageBlock } from './MessageBlock';
@@ -15,13 +15,13 @@ import { TrendFieldSheet } from './TrendFieldSheet';
 import { TrendItemSheet } from './TrendItemSheet';
 
 interface TrendSectionProps {
-  report: StatisticsReport;
+  details: StatisticsDetails;
   selection: TrendSelection;
   onChange: (selection: TrendSelection) => void;
 }
 
 export function TrendSection({
-  report: { trend, period },
+  details: { trend, period },
   selection,
   onChange,
 }: TrendSectionProps) {

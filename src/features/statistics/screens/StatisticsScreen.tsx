@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
@@ -10,33 +9,33 @@ import { QueryContent } from '../../../components/states/QueryContent';
 import type { ScreenProps } from '../../../navigation/types';
 import { useCategories } from '../../../store/useCategories';
 import { usePdfExport } from '../../pdf/hooks/usePdfExport';
+import { ActivityTiles } from '../components/Activity';
+import { LowerSections } from '../components/LowerSections';
 import { NoItemsState } from '../components/NoItemsState';
 import { PeriodSelector } from '../components/PeriodSelector';
-import { ReportSections } from '../components/ReportSections';
+import { TotalsSection } from '../components/TotalsSection';
 import { useScrollToAddedStatistic } from '../hooks/useScrollToAddedStatistic';
 import { useStatistics } from '../hooks/useStatistics';
 
 export function StatisticsScreen({ navigation }: ScreenProps<'Statistics'>) {
   const { t } = useTranslation();
   const hasCategories = useCategories().length > 0;
-  const { statisticsQuery, reportQuery, selectPeriod, selectTrend } = useStatistics();
+  const { statisticsQuery, overviewQuery, detailsQuery, selectPeriod, selectTrend } =
+    useStatistics();
   const { period, trendSelection } = statisticsQuery;
   const { exportStatistics } = usePdfExport();
   const scrollProps = useScrollProps();
   const scrollToAddedProps = useScrollToAddedStatistic(
-    reportQuery.data?.customStatistics.map(({ statistic }) => statistic.id),
+    detailsQuery.data?.customStatistics.map(({ statistic }) => statistic.id),
   );
 
-  const openBuilder = useCallback(
-    () => navigation.navigate('StatisticBuilder', { period }),
-    [navigation, period],
-  );
+  const openBuilder = () => navigation.navigate('StatisticBuilder', { period });
 
   const headerActions: HeaderAction[] = [
     {
       icon: 'export-variant',
       label: t('pdf.export'),
-      isDisabled: !reportQuery.data?.hasItems,
+      isDisabled: !overviewQuery.data?.hasItems,
       onPress: () => exportStatistics(statisticsQuery),
     },
     {
@@ -50,20 +49,29 @@ export function StatisticsScreen({ navigation }: ScreenProps<'Statistics'>) {
   return (
     <Screen>
       <ScrollView {...scrollProps} {...scrollToAddedProps}>
-        <QueryContent query={reportQuery}>
-          {report => (
+        <QueryContent query={overviewQuery}>
+          {overview => (
             <>
-              {report.hasItems ? (
-                <PeriodSelector period={period} onChange={selectPeriod} />
+              {overview.hasItems ? (
+                <>
+                  <PeriodSelector period={period} onChange={selectPeriod} />
+                  <ActivityTiles overview={overview} />
+                  <TotalsSection overview={overview} />
+                </>
               ) : (
                 <NoItemsState />
               )}
-              <ReportSections
-                report={report}
-                trendSelection={trendSelection}
-                onTrendChange={selectTrend}
-                onCreateStatistic={openBuilder}
-              />
+              <QueryContent query={detailsQuery}>
+                {details => (
+                  <LowerSections
+                    overview={overview}
+                    details={details}
+                    trendSelection={trendSelection}
+                    onTrendChange={selectTrend}
+                    onCreateStatistic={openBuilder}
+                  />
+                )}
+              </QueryContent>
             </>
           )}
         </QueryContent>
