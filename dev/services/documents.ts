@@ -42,7 +42,12 @@ export function createDocumentPicker(fileSystem: BlobFileSystem): DocumentPicker
 }
 
 export function createShareSheet(fileSystem: BlobFileSystem): ShareSheet {
-  return { shareFile: async file => deliverFile(fileSystem, file) };
+  return {
+    async shareFile(file) {
+      deliverFile(fileSystem, file);
+      return 'delivered';
+    },
+  };
 }
 
 /** A page cannot write a PDF. The file holds the HTML, and sharing opens it in a tab to print. */

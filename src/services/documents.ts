@@ -19,9 +19,11 @@ export interface DocumentPicker {
   saveDocument(file: OutgoingFile): Promise<boolean>;
 }
 
+export type ShareOutcome = 'delivered' | 'dismissed' | 'unknown';
+
 export interface ShareSheet {
-  /** Resolves on dismissal too. A receiver can read the file later, so it must not be removed. */
-  shareFile(file: OutgoingFile): Promise<void>;
+  /** A receiver can read the file later, so it must not be removed. */
+  shareFile(file: OutgoingFile): Promise<ShareOutcome>;
 }
 
 /** Whole numbers of points (1/72 inch). */

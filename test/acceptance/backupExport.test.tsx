@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { getSettings } from '../../src/features/settings/operations/getSettings';
 import { updateSettings } from '../../src/features/settings/operations/updateSettings';
 import { readStoredData, writeJpegPhoto } from '../backup/backupSteps';
 import { readJsonEntry } from '../backup/editArchive';
@@ -8,7 +9,7 @@ import { enterPassword, openBackupScreen, pickOnNewInstall } from '../backup/scr
 import { buildField, insertCategory, insertItem } from '../builders';
 import { createTestContext } from '../createTestContext';
 import { renderApp } from '../renderApp';
-import { pressButton, toggleSwitch, typeText } from '../userActions';
+import { pressButton, pressDialogButton, toggleSwitch, typeText } from '../userActions';
 
 async function createDevice() {
   const context = await createTestContext();
@@ -134,6 +135,61 @@ it('reports low storage and shares nothing', async () => {
 
   expect(screen.getByText(/isn’t enough storage/)).toBeOnTheScreen();
   expect(services.shareSheet.sharedFiles).toEqual([]);
+});
+
+describe('the time of the last full export', () => {
+  const readExportTime = async app => (await getSettings(app)).lastFullExportAt;
+
+  it('is set once the file is shared', async () => {
+    const app = await openExportScreen();
+
+    await pressButton('Export 3 items');
+
+    expect(await readExportTime(app)).toBe(app.services.clock.now());
+  });
+
+  it('is not set if the share sheet is dismissed', async () => {
+    const app = await openExportScreen();
+    app.services.shareSheet.outcome = 'dismissed';
+
+    await pressButton('Export 3 items');
+
+    expect(await readExportTime(app)).toBeNull();
+  });
+
+  it.each(['Share', 'Save to files'])('is set by %s after a dismissal', async label => {
+    const app = await openExportScreen();
+    app.services.shareSheet.outcome = 'dismissed';
+    await pressButton('Export 3 items');
+    app.services.shareSheet.outcome = 'delivered';
+
+    await pressButton(label);
+
+    expect(await readExportTime(app)).toBe(app.services.clock.now());
+  });
+
+  it.each([
+    ['Yes', true],
+    ['Not yet', false],
+  ])('follows the answer %j if the system reports no outcome', async (answer, isSet) => {
+    const app = await openExportScreen();
+    app.services.shareSheet.outcome = 'unknown';
+    await pressButton('Export 3 items');
+
+    await pressDialogButton(answer);
+
+    expect(await readExportTime(app)).toBe(isSet ? app.services.clock.now() : null);
+  });
+
+  it('is not set by a partial backup', async () => {
+    const app = await openExportScreen();
+    await pressButton('A saved tab');
+    await pressButton('Fridge');
+
+    await pressButton('Export 1 item');
+
+    expect(await readExportTime(app)).toBeNull();
+  });
 });
 
 it.each([

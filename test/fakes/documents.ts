@@ -7,6 +7,7 @@ import type {
   PdfPageLayout,
   PdfRenderer,
   PickedDocument,
+  ShareOutcome,
   ShareSheet,
 } from '../../src/services/documents';
 import type { FakeFileSystem } from './fileSystem';
@@ -33,6 +34,8 @@ export interface FakeDocumentPicker extends DocumentPicker {
 
 export interface FakeShareSheet extends ShareSheet {
   sharedFiles: RecordedFile[];
+  /** The result of each `shareFile` call. */
+  outcome: ShareOutcome;
 }
 
 export interface FakePdfRenderer extends PdfRenderer {
@@ -95,13 +98,15 @@ export function createFakeDocumentPicker(fileSystem: FakeFileSystem): FakeDocume
 }
 
 export function createFakeShareSheet(fileSystem: FakeFileSystem): FakeShareSheet {
-  const sharedFiles: RecordedFile[] = [];
-  return {
-    sharedFiles,
+  const shareSheet: FakeShareSheet = {
+    sharedFiles: [],
+    outcome: 'delivered',
     async shareFile(file) {
-      sharedFiles.push(readOutgoingFile(fileSystem, file));
+      shareSheet.sharedFiles.push(readOutgoingFile(fileSystem, file));
+      return shareSheet.outcome;
     },
   };
+  return shareSheet;
 }
 
 /** The output file holds a PDF signature followed by the HTML. */

@@ -12,10 +12,7 @@ const backupApi = baseApi.injectEndpoints({
       queryFn: toQueryFn(({ database }) => countStoredRecords(database)),
       providesTags: ['Categories', 'Items', 'Tabs', 'Statistics'],
     }),
-    exportBackup: build.mutation({
-      queryFn: toQueryFn(exportBackup),
-      invalidatesTags: ['Settings'],
-    }),
+    exportBackup: build.mutation({ queryFn: toQueryFn(exportBackup) }),
     applyBackup: build.mutation({
       queryFn: toQueryFn(applyBackup),
       invalidatesTags: ['Categories', 'Items', 'Tabs', 'Statistics', 'Settings'],

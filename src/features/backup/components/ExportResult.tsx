@@ -7,12 +7,14 @@ import { ScrollScreen } from '../../../components/screens/Screen';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { tileColors } from '../../../theme/tokens';
+import { useRecordExport } from '../hooks/useRecordExport';
 import type { ExportedBackup } from '../operations/exportBackup';
 import { BackupSummary } from './BackupSummary';
 
 export function ExportResult({ backup }: { backup: ExportedBackup }) {
   const { t } = useTranslation();
   const { formatByteCount } = useFormatters();
+  const recordExport = useRecordExport();
 
   return (
     <ScrollScreen>
@@ -35,7 +37,11 @@ export function ExportResult({ backup }: { backup: ExportedBackup }) {
           message={t('backup.export.missingPhotos', { count: backup.missingPhotoCount })}
         />
       )}
-      <FileActions file={backup.file} savedMessage={t('backup.export.saved')} />
+      <FileActions
+        file={backup.file}
+        savedMessage={t('backup.export.saved')}
+        onOutcome={outcome => recordExport(backup, outcome)}
+      />
     </ScrollScreen>
   );
 }

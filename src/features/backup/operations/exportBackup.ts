@@ -13,7 +13,6 @@ import { runWithFreeSpace } from '../../files/operations/storage';
 import { createStagingDirectory, moveToExports } from '../../files/operations/temporaryFiles';
 import type { OperationContext } from '../../operationContext';
 import { getSettings } from '../../settings/operations/getSettings';
-import { updateSettings } from '../../settings/operations/updateSettings';
 import { createEncryption } from './envelope';
 import { runZipCall } from './runZipCall';
 import { type Snapshot, writeSnapshot } from './writeSnapshot';
@@ -32,7 +31,9 @@ export interface ExportedBackup extends Snapshot {
   file: OutgoingFile;
   fileName: string;
   byteCount: number;
+  createdAt: number;
   isEncrypted: boolean;
+  isFiltered: boolean;
 }
 
 async function writeEntries(
@@ -66,7 +67,7 @@ async function getFileTitle(context: OperationContext, scope: BackupScope, creat
   return t(scope.kind === 'all' ? 'backup.fileTitle' : 'backup.filteredFileTitle', { day });
 }
 
-/** Writes an `.ist` file that is ready to be shared. A full export sets `lastFullExportAt`. */
+/** Writes an `.ist` file that is ready to be shared. */
 export async function exportBackup(
   context: OperationContext,
   request: ExportRequest,
@@ -94,15 +95,14 @@ export async function exportBackup(
 
       const byteCount = await fileSystem.getFileSize(archivePath);
       const path = await moveToExports(context, archivePath, title, 'ist');
-      if (scope.kind === 'all') {
-        await updateSettings(context, { lastFullExportAt: createdAt });
-      }
       return {
         ...snapshot,
         file: { path, mimeType: MIME_TYPE },
         fileName: path.slice(path.lastIndexOf('/') + 1),
         byteCount,
+        createdAt,
         isEncrypted: Boolean(password),
+        isFiltered: scope.kind !== 'all',
       };
     });
   } finally {

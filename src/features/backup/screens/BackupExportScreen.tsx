@@ -11,6 +11,7 @@ import { useCategories } from '../../../store/useCategories';
 import { useExportBackupMutation } from '../api';
 import { ExportForm } from '../components/ExportForm';
 import { ExportResult } from '../components/ExportResult';
+import { useRecordExport } from '../hooks/useRecordExport';
 import type { ExportedBackup, ExportRequest } from '../operations/exportBackup';
 
 export function BackupExportScreen({ navigation }: ScreenProps<'BackupExport'>) {
@@ -19,6 +20,7 @@ export function BackupExportScreen({ navigation }: ScreenProps<'BackupExport'>) 
   const categories = useCategories();
   const runTask = useTask();
   const [exportBackup] = useExportBackupMutation();
+  const recordExport = useRecordExport();
   const [exportedBackup, setExportedBackup] = useState<ExportedBackup>();
 
   async function handleExport(request: ExportRequest) {
@@ -27,7 +29,7 @@ export function BackupExportScreen({ navigation }: ScreenProps<'BackupExport'>) 
       task => exportBackup({ ...request, task }).unwrap(),
     );
     setExportedBackup(backup);
-    await shareSheet.shareFile(backup.file);
+    await recordExport(backup, await shareSheet.shareFile(backup.file));
   }
 
   if (categories.length === 0) {

@@ -64,6 +64,12 @@ export const backup = {
     submitCount_one: 'Export {{count, number}} item',
     submitCount_other: 'Export {{count, number}} items',
     progress: 'Creating backup…',
+    delivery: {
+      title: 'Did you save or send the backup?',
+      message: 'It counts as your last full export only once you have a copy.',
+      confirm: 'Yes',
+      deny: 'Not yet',
+    },
     readyTitle: 'Your backup is ready',
     readyMessage: 'Keep it somewhere other than this phone.',
     missingPhotos_one:

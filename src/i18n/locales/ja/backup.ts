@@ -59,6 +59,12 @@ export const backup: Translation<typeof english> = {
     submit: '書き出す',
     submitCount_other: '{{count, number}}件を書き出す',
     progress: 'バックアップを作成中…',
+    delivery: {
+      title: 'バックアップを保存または送信しましたか？',
+      message: 'コピーを保管した場合のみ、バックアップ済みとして記録します。',
+      confirm: 'はい',
+      deny: 'まだです',
+    },
     readyTitle: 'バックアップを作成しました',
     readyMessage: '紛失や故障に備えて、この端末以外の場所に保管してください。',
     missingPhotos_other: '端末にファイルがない写真{{count, number}}枚は含まれていません。',

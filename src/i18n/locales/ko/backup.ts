@@ -59,6 +59,12 @@ export const backup: Translation<typeof english> = {
     submit: '내보내기',
     submitCount_other: '항목 {{count, number}}개 내보내기',
     progress: '백업 만드는 중…',
+    delivery: {
+      title: '백업을 저장하거나 보냈나요?',
+      message: '사본이 있어야 마지막 전체 백업으로 기록돼요.',
+      confirm: '네',
+      deny: '아직이요',
+    },
     readyTitle: '백업이 준비됐어요',
     readyMessage: '이 휴대폰이 아닌 곳으로 보내거나 저장해 주세요.',
     missingPhotos_other: '휴대폰에 파일이 없는 사진 {{count, number}}장은 제외했어요.',
