@@ -67,10 +67,6 @@ export function MainTabs({ routes }: { routes: FeatureRoutes }) {
   const [isBarHidden, setIsBarHidden] = useState(false);
   const screens = listScreens(routes, TAB_ROOT_NAMES);
 
-  // A navigator without screens throws.
-  if (screens.length === 0) {
-    return null;
-  }
   return (
     <SetBottomBarHiddenContext value={setIsBarHidden}>
       <Tab.Navigator

@@ -67,6 +67,16 @@ it('recovers from a failed first page with Retry', async () => {
   expect(listCardTitles()).toEqual(['Kettle']);
 });
 
+it('reloads the failed counts of the tabs with Retry', async () => {
+  spyOnPageReads().mockRejectedValueOnce(new Error('disk I/O error'));
+  jest.spyOn(itemListRepository, 'countItems').mockRejectedValueOnce(new Error('disk I/O error'));
+  await renderApp(await createListContext(['Kettle']));
+
+  await pressButton('Retry');
+
+  expect(screen.getByRole('tab', { name: 'All, 1' })).toBeOnTheScreen();
+});
+
 it('recovers from a failed next page with Retry', async () => {
   await renderApp(await createListContext(buildNumberedTitles(60)));
   spyOnPageReads().mockRejectedValueOnce(new Error('disk I/O error'));

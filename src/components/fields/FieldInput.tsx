@@ -85,7 +85,7 @@ export function FieldInput({
       const ToggleRow = draft.type === 'switch' ? SwitchRow : CheckboxRow;
       return (
         <ToggleRow
-          title={label}
+          title={props.label}
           subtitle={rowProps.hint}
           error={rowProps.error}
           footer={rowProps.footer}

@@ -32,7 +32,7 @@ async function renderForm(fields: Field[], reloadedValues: FieldValues = {}) {
           </Profiler>
         ))}
         <Button label="Reload" onPress={() => setValues(reloadedValues)} />
-        <Button label="Save" onPress={() => form.submit(handleValid)} />
+        <Button label="Save" onPress={() => form.submitForm(handleValid)} />
       </>
     );
   }

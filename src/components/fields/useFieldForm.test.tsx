@@ -23,7 +23,7 @@ function PhotoForm({ changedIds, onSave }) {
     <>
       <FormField form={form} field={field} />
       <Button title="Change" onPress={() => setValues(buildPhotoValues(changedIds))} />
-      <Button title="Save" onPress={() => form.submit(onSave)} />
+      <Button title="Save" onPress={() => form.submitForm(onSave)} />
     </>
   );
 }

@@ -77,7 +77,7 @@ export function useFieldForm({ fields, values, initialDrafts, validate }: FieldF
   }
 
   /** Shows the error of every invalid field, or calls `onValid` with the non-empty values. */
-  function submit(onValid: (values: FieldValues) => unknown): Promise<unknown> {
+  function submitForm(onValid: (values: FieldValues) => unknown): Promise<unknown> {
     return handleSubmit(drafts => onValid(parseDrafts(drafts, separators)))();
   }
 
@@ -87,7 +87,7 @@ export function useFieldForm({ fields, values, initialDrafts, validate }: FieldF
     isDirty: formState.isDirty,
     getDrafts: (): FieldDrafts => getValues(),
     setDraft,
-    submit,
+    submitForm,
     getErrorMessage,
     validateField: (fieldId: string) => void trigger(fieldId),
     focusField: (fieldId: string) => setFocus(fieldId),

@@ -5,6 +5,7 @@ import { styled } from 'styled-components/native';
 
 import { normalizeSearchText, splitSearchTerms } from '../../domain/text';
 import { spacing } from '../../theme/tokens';
+import { UNANCHORED_POSITION } from '../lists/contentPosition';
 import { GroupCell, GroupHeader } from '../lists/Group';
 import { Row } from '../lists/Row';
 import { Checkbox } from '../primitives/Checkbox';
@@ -16,8 +17,6 @@ import { KeyboardScreen } from './Screen';
 import { useScrollProps } from './useScrollProps';
 
 const MIN_SEARCHABLE_OPTION_COUNT = 13;
-// Filtering must not keep the previous first row in view.
-const CONTENT_POSITION = { disabled: true };
 
 export type OptionValue = string | number | null;
 
@@ -102,7 +101,7 @@ export function OptionList<Value extends OptionValue>({
         data={visibleOptions}
         keyExtractor={option => JSON.stringify([option.section, option.value])}
         renderItem={renderOption}
-        maintainVisibleContentPosition={CONTENT_POSITION}
+        maintainVisibleContentPosition={UNANCHORED_POSITION}
         ListHeaderComponent={header}
         ListFooterComponent={footer}
         ListEmptyComponent={

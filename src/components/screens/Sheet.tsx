@@ -48,7 +48,7 @@ export function Sheet({
     isPrimary: true,
     isBusy: sheet.isSubmitting,
     isDisabled: isDoneDisabled,
-    onPress: () => sheet.isVisible && sheet.submit(onDone),
+    onPress: () => sheet.isVisible && sheet.submitForm(onDone),
   };
 
   return (

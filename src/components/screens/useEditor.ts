@@ -18,7 +18,7 @@ export interface Editor {
 export function useEditor(isDirty: boolean): Editor {
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
-  const { isSubmitting, submitCount, submit } = useSubmit();
+  const { isSubmitting, submitCount, submitForm } = useSubmit();
   const isClosedRef = useRef(false);
 
   function close(navigate?: () => void) {
@@ -29,7 +29,7 @@ export function useEditor(isDirty: boolean): Editor {
   }
 
   async function save(onSave: () => unknown) {
-    if (!isClosedRef.current) await submit(onSave);
+    if (!isClosedRef.current) await submitForm(onSave);
   }
 
   usePreventRemove(isDirty || isSubmitting, ({ data }) => {

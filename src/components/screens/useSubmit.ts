@@ -11,7 +11,7 @@ export function useSubmit() {
   // A second tap can arrive before isSubmitting is rendered.
   const isSubmittingRef = useRef(false);
 
-  async function submit(onSubmit: () => unknown): Promise<void> {
+  async function submitForm(onSubmit: () => unknown): Promise<void> {
     if (isSubmittingRef.current) return;
     isSubmittingRef.current = true;
     setIsSubmitting(true);
@@ -27,5 +27,5 @@ export function useSubmit() {
     }
   }
 
-  return { isSubmitting, submitCount, submit };
+  return { isSubmitting, submitCount, submitForm };
 }

@@ -6,11 +6,11 @@ import { listLatestEntries } from '../entryRepository';
 import { writeAlertRows } from './alertRows';
 import { deleteChildRows } from './deleteChildRows';
 import { writeDerivedRows } from './derivedRows';
-import { insertEntries } from './writeEntries';
 import { type ItemBatch, prepareItemBatch } from './itemBatch';
 import { upsertItemRows } from './itemRows';
-import { deleteValueRows, insertValueRows } from './valueRows';
 import { listCategoryItemIds, listItems } from './readItems';
+import { deleteValueRows, insertValueRows } from './valueRows';
+import { insertEntries } from './writeEntries';
 
 /** The number of items that a bulk operation holds in memory at once. */
 export const ITEM_BATCH_SIZE = 500;

@@ -8,7 +8,7 @@ import type {
 } from '../../domain/itemQuery';
 import type { LabeledValue } from '../../domain/searchMatch';
 import { type Executor, selectCount, selectIds } from '../database';
-import { buildListSql, type Sql, sql } from '../sql';
+import { buildListSql, sql } from '../sql';
 import { decodeValue, decodeValues, VALUE_TUPLE } from '../valueColumns';
 import { buildCountSql } from './filterSql';
 import { buildListedSql, planPage } from './pagePlan';

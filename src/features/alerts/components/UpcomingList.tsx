@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 
 import { ActionRow } from '../../../components/lists/ActionRow';
+import { UNANCHORED_POSITION } from '../../../components/lists/contentPosition';
 import { GroupCell, GroupHeader } from '../../../components/lists/Group';
 import { useScrollProps } from '../../../components/screens/useScrollProps';
 import type { UpcomingDate, UpcomingGroup, UpcomingGroupName } from '../../../domain/upcoming';
@@ -11,9 +12,6 @@ import { spacing } from '../../../theme/tokens';
 import { useUpcomingDateMenu } from '../hooks/useUpcomingDateMenu';
 import { PermissionBanner } from './PermissionBanner';
 import { UpcomingDateRow } from './UpcomingDateRow';
-
-// By default FlashList anchors its first visible row, and scrolls after it when its date changes.
-const CONTENT_POSITION = { disabled: true };
 
 type ListRow = { key: string; group: UpcomingGroup } & (
   { kind: 'header' | 'showMore' } | { kind: 'date'; date: UpcomingDate; index: number }
@@ -76,7 +74,7 @@ export function UpcomingList({ groups, onShowMore }: UpcomingListProps) {
       keyExtractor={row => row.key}
       getItemType={row => row.kind}
       renderItem={renderRow}
-      maintainVisibleContentPosition={CONTENT_POSITION}
+      maintainVisibleContentPosition={UNANCHORED_POSITION}
       ListHeaderComponent={PermissionBanner}
     />
   );

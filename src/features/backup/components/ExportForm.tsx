@@ -18,7 +18,7 @@ export function ExportForm({ onExport }: { onExport: (request: ExportRequest) =>
   const { t } = useTranslation();
   const [scope, setScope] = useState<BackupScope>({ kind: 'all' });
   const { data: itemCount } = useCountItemsQuery(getScopeFilter(scope, useToday()));
-  const { submit, submitCount } = useSubmit();
+  const { submitForm, submitCount } = useSubmit();
   const form = useForm<PasswordValues>({
     defaultValues: { hasPassword: false, password: '', repeatedPassword: '' },
     mode: 'onTouched',
@@ -26,7 +26,7 @@ export function ExportForm({ onExport }: { onExport: (request: ExportRequest) =>
   });
 
   function handleSubmit() {
-    return submit(form.handleSubmit(({ password }) => onExport({ scope, password })));
+    return submitForm(form.handleSubmit(({ password }) => onExport({ scope, password })));
   }
 
   return (

@@ -28,11 +28,8 @@ export function EntryForm({ item, category, entry }: EntryFormProps) {
   const showSnackbar = useSnackbar();
   const [saveEntry] = useSaveEntryMutation();
   const deleteEntry = useDeleteEntry();
-  const { form, valueFields, noteField, alertFields, day, setDay, isDirty, submit } = useEntryForm(
-    item,
-    category,
-    entry,
-  );
+  const { form, valueFields, noteField, alertFields, day, setDay, isDirty, submitForm } =
+    useEntryForm(item, category, entry);
   const editor = useEditor(isDirty);
 
   function buildUndoAction({ id, itemId, day: oldDay, values, note }: RepeatEntry) {
@@ -79,7 +76,7 @@ export function EntryForm({ item, category, entry }: EntryFormProps) {
       <EditorHeader
         editor={editor}
         title={t(entry ? 'history.editor.editTitle' : 'history.editor.createTitle')}
-        onSave={() => submit(handleSave)}
+        onSave={() => submitForm(handleSave)}
       />
       <Group header={item.title}>
         <DateField label={t('history.editor.date')} value={day} onChange={setDay} />

@@ -1,13 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 
+import { UNANCHORED_POSITION } from '../../../components/lists/contentPosition';
 import { GroupCell } from '../../../components/lists/Group';
 import { useScrollProps } from '../../../components/screens/useScrollProps';
 import { ErrorState } from '../../../components/states/ErrorState';
 import { spacing } from '../../../theme/tokens';
 
-/** FlashList would otherwise scroll a new first row out of view. */
-const CONTENT_POSITION = { disabled: true };
 const FOOTER_STYLE = { paddingTop: spacing.lg };
 
 /** The part of an infinite query's result that PagedList reads. */
@@ -55,7 +54,7 @@ export function PagedList<Row extends { id: string }>({
       {...scrollProps}
       data={rows}
       keyExtractor={row => row.id}
-      maintainVisibleContentPosition={CONTENT_POSITION}
+      maintainVisibleContentPosition={UNANCHORED_POSITION}
       onEndReached={loadNextPage}
       onEndReachedThreshold={2}
       ListHeaderComponent={

@@ -70,7 +70,7 @@ export function useEntryForm(item: ItemDetail, category: Category, entry?: Repea
     day,
     setDay,
     isDirty: form.isDirty || day !== initialDay,
-    submit: (onValid: (input: SaveEntryInput) => Promise<void>) =>
-      form.submit(values => onValid(buildSaveInput(values))),
+    submitForm: (onValid: (input: SaveEntryInput) => Promise<void>) =>
+      form.submitForm(values => onValid(buildSaveInput(values))),
   };
 }

@@ -1,6 +1,6 @@
 import { getCategory } from '../../../db/categoryRepository';
-import { writeEntries } from '../../../db/items/writeEntries';
 import { getItem } from '../../../db/items/readItems';
+import { writeEntries } from '../../../db/items/writeEntries';
 import { pickValues } from '../../../domain/history/entryContent';
 import type { RepeatEntry } from '../../../domain/item';
 import type { OperationContext } from '../../operationContext';

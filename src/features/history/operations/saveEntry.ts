@@ -1,7 +1,7 @@
 import { getCategory } from '../../../db/categoryRepository';
 import { getEntry } from '../../../db/entryRepository';
-import { writeEntries } from '../../../db/items/writeEntries';
 import { getItem } from '../../../db/items/readItems';
+import { writeEntries } from '../../../db/items/writeEntries';
 import type { FieldValues } from '../../../domain/fieldValue';
 import { assertValidEntryValues, type EntryContent } from '../../../domain/history/entryContent';
 import { createId } from '../../../domain/id';

@@ -9,6 +9,7 @@ import { type ReactElement, type Ref, useCallback } from 'react';
 import { Keyboard } from 'react-native';
 
 import { ItemCard } from '../../../components/items/ItemCard';
+import { UNANCHORED_POSITION } from '../../../components/lists/contentPosition';
 import { GroupCell } from '../../../components/lists/Group';
 import { useScrollProps } from '../../../components/screens/useScrollProps';
 import { ErrorState } from '../../../components/states/ErrorState';
@@ -17,9 +18,6 @@ import type { ListedItem } from '../../../domain/searchMatch';
 import type { Selection } from '../../selection/hooks/useSelection';
 import type { ItemListController } from '../hooks/useItemList';
 
-// By default FlashList anchors its first visible row, which leaves a new first item above the
-// viewport, and scrolls after an edited item that moves.
-const CONTENT_POSITION = { disabled: true };
 // By default a row is reported after 250 ms in view, which never happens during a fast scroll.
 const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
 const NEXT_PAGE_INDICATOR_HEIGHT = 64;
@@ -98,7 +96,7 @@ export function ItemList({
       data={items}
       keyExtractor={item => item.id}
       renderItem={renderItem}
-      maintainVisibleContentPosition={CONTENT_POSITION}
+      maintainVisibleContentPosition={UNANCHORED_POSITION}
       viewabilityConfig={VIEWABILITY_CONFIG}
       onViewableItemsChanged={handleViewableItemsChanged}
       ListHeaderComponent={isSelecting ? null : header}

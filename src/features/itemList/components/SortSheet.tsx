@@ -29,7 +29,7 @@ export function SortSheet({
   const directionOptions = listDirectionOptions(t, sort, categories);
 
   function applySort(newSort: ItemSort) {
-    return sheet.submit(async () => {
+    return sheet.submitForm(async () => {
       await onSortChange(newSort);
       sheet.close();
     });

@@ -2,6 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 
 import type { ListedItem } from '../../../domain/searchMatch';
+import { baseApi } from '../../../store/baseApi';
+import { useAppDispatch } from '../../../store/useAppDispatch';
 import { FIRST_PAGE_SIZE, useListItemsInfiniteQuery } from '../api';
 import type { ListQuery } from '../operations/getListPage';
 
@@ -24,20 +26,13 @@ export interface ItemListController {
  */
 export function useItemList(query: ListQuery): ItemListController {
   const isFocused = useIsFocused();
+  const dispatch = useAppDispatch();
   const [requiredCount, setRequiredCount] = useState(FIRST_PAGE_SIZE);
-  const {
-    data,
-    error,
-    isError,
-    isFetchNextPageError,
-    isFetching,
-    hasNextPage,
-    fetchNextPage,
-    refetch,
-  } = useListItemsInfiniteQuery(query, {
-    skip: !isFocused,
-    initialPageParam: { cursor: null, pageSize: requiredCount },
-  });
+  const { data, error, isError, isFetchNextPageError, isFetching, hasNextPage, fetchNextPage } =
+    useListItemsInfiniteQuery(query, {
+      skip: !isFocused,
+      initialPageParam: { cursor: null, pageSize: requiredCount },
+    });
 
   // After any other failure, the pages are out of date or belong to an earlier query.
   const pages = !isError || isFetchNextPageError ? data?.pages : undefined;
@@ -49,6 +44,9 @@ export function useItemList(query: ListQuery): ItemListController {
     if (canFetchNextPage && loadedCount < requiredCount) void fetchNextPage();
   }, [canFetchNextPage, fetchNextPage, loadedCount, requiredCount]);
 
+  // The counts beside a list usually fail with it, so every query of items is repeated.
+  const reloadItems = () => dispatch(baseApi.util.invalidateTags(['Items']));
+
   function reportLastVisibleIndex(index: number) {
     // Rounding up to whole pages avoids a render for every row that scrolls by.
     setRequiredCount(Math.ceil((index + PREFETCH_ITEM_COUNT) / FIRST_PAGE_SIZE) * FIRST_PAGE_SIZE);
@@ -59,7 +57,9 @@ export function useItemList(query: ListQuery): ItemListController {
     items,
     totalCount: pages?.[0]?.totalCount ?? 0,
     hasNextPage: Boolean(pages?.at(-1)?.nextCursor),
-    failure: isError ? { error, onRetry: isFetchNextPageError ? fetchNextPage : refetch } : null,
+    failure: isError
+      ? { error, onRetry: isFetchNextPageError ? fetchNextPage : reloadItems }
+      : null,
     reportLastVisibleIndex,
   };
 }

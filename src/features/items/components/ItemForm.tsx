@@ -64,7 +64,7 @@ export function ItemForm({
 
   async function handleSave(editor: Editor) {
     if (!(await waitForImports())) return;
-    await form.submit(async newValues => {
+    await form.submitForm(async newValues => {
       const itemId = await draftFiles.commitPhotos(() => onSave(newValues));
       editor.close(() => onSaved(itemId));
     });

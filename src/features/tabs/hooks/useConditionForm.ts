@@ -42,7 +42,7 @@ export function useConditionForm(
   }
 
   /** Shows every error, or calls `onValid`. */
-  function submit(onValid: (validCondition: Condition) => void) {
+  function submitForm(onValid: (validCondition: Condition) => void) {
     setSubmittedDraft(draft);
     if (condition) onValid(condition);
   }
@@ -54,7 +54,7 @@ export function useConditionForm(
     isDirty: draft !== initialDraft,
     setDraft,
     getError,
-    submit,
+    submitForm,
     handleBlur: () => setBlurredDraft(draft),
   };
 }

@@ -64,7 +64,7 @@ export function FieldSheet({
     if (type === field.type) return;
     const decision = await confirmTypeChange(type);
     if (decision === 'changeType') setEdit(changeFieldType(edit, type, initialEdit));
-    if (decision === 'addField') await sheet.submit(() => submitEdit(() => onAddField(type)));
+    if (decision === 'addField') await sheet.submitForm(() => submitEdit(() => onAddField(type)));
   }
 
   async function handleDelete() {

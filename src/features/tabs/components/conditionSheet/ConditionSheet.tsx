@@ -30,7 +30,7 @@ export function ConditionSheet({
   const form = useConditionForm(initialCondition, defaultCategoryId);
 
   function handleDone() {
-    form.submit(condition => {
+    form.submitForm(condition => {
       onDone(condition);
       sheet.close();
     });
