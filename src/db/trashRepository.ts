@@ -1,19 +1,32 @@
+import { splitIntoBatches } from '../domain/collections';
 import { type Executor, selectIds, type Transaction } from './database';
 import { updateAlertStates } from './items/alertRows';
+import { ITEM_BATCH_SIZE } from './items/writeItems';
 import { listItemPhotoIds } from './photoRepository';
 import { buildRowIdListSql } from './rowIds';
-import { buildListSql, sql } from './sql';
+import { buildListSql, type Sql, sql } from './sql';
+
+/** Works in batches, because SQLite holds the pages that one statement changes in memory. */
+async function updateDeletionTime(
+  transaction: Transaction,
+  itemIds: readonly string[],
+  deletedAt: Sql,
+  now: number,
+): Promise<void> {
+  for (const batch of splitIntoBatches(itemIds, ITEM_BATCH_SIZE)) {
+    await transaction.execute(
+      sql`UPDATE item SET deleted_at = ${deletedAt} WHERE uuid IN ${buildListSql(batch)}`,
+    );
+    await updateAlertStates(transaction, buildRowIdListSql('item', batch), now);
+  }
+}
 
 export async function markItemsTrashed(
   transaction: Transaction,
   itemIds: readonly string[],
   now: number,
 ): Promise<void> {
-  await transaction.execute(
-    sql`UPDATE item SET deleted_at = ${now}
-      WHERE uuid IN ${buildListSql(itemIds)} AND deleted_at IS NULL`,
-  );
-  await updateAlertStates(transaction, buildRowIdListSql('item', itemIds), now);
+  await updateDeletionTime(transaction, itemIds, sql`ifnull(deleted_at, ${now})`, now);
 }
 
 /** Neither trashing nor restoring changes `updated_at`, so Undo returns items to their positions. */
@@ -22,10 +35,7 @@ export async function markItemsActive(
   itemIds: readonly string[],
   now: number,
 ): Promise<void> {
-  await transaction.execute(
-    sql`UPDATE item SET deleted_at = NULL WHERE uuid IN ${buildListSql(itemIds)}`,
-  );
-  await updateAlertStates(transaction, buildRowIdListSql('item', itemIds), now);
+  await updateDeletionTime(transaction, itemIds, sql`NULL`, now);
 }
 
 export function listItemIdsDeletedBefore(executor: Executor, cutoff: number): Promise<string[]> {

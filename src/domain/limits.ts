@@ -1,3 +1,5 @@
+// Backups are checked against these limits, so a stricter one would refuse stored data.
+
 // Lengths count Unicode code points.
 export const MAX_NAME_LENGTH = 40;
 export const MAX_TITLE_LENGTH = 120;

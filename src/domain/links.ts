@@ -1,5 +1,6 @@
 import type { ValueOfType } from './fieldValue';
 
+// Backups are checked against these patterns, so a stricter one would refuse stored data.
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@.,]+(\.[^\s@.,]+)*$/;
 const PHONE_PATTERN = /^(?=.*\d)[\d +()-]{4,20}$/;
 const URL_PATTERN =

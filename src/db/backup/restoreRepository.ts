@@ -51,23 +51,22 @@ export async function deleteAllRecords(transaction: Transaction): Promise<void> 
 }
 
 /**
- * If no item is stored, builds the items' indexes after `insertItems`, which is faster than row by
+ * Builds the items' indexes once after `writeAllItems`, which is faster than updating them row by
  * row. After a rejection, the rollback brings them back.
  */
-export async function runBulkInsert<Result>(
+export async function runWithoutIndexes<Result>(
   transaction: Transaction,
-  insertItems: () => Promise<Result>,
+  writeAllItems: () => Promise<Result>,
 ): Promise<Result> {
   // The index of a constraint has no SQL text, and stays.
   const indexes = await transaction.execute<{ name: string; definition: string }>(
     sql`SELECT name, sql AS definition FROM sqlite_schema
-      WHERE type = 'index' AND sql IS NOT NULL AND tbl_name IN ${buildListSql(ITEM_TABLES)}
-        AND NOT EXISTS (SELECT 1 FROM item)`,
+      WHERE type = 'index' AND sql IS NOT NULL AND tbl_name IN ${buildListSql(ITEM_TABLES)}`,
   );
   for (const { name } of indexes) {
     await transaction.execute(createRawSql(`DROP INDEX ${name}`));
   }
-  const result = await insertItems();
+  const result = await writeAllItems();
   for (const { definition } of indexes) {
     await transaction.execute(createRawSql(definition));
   }

@@ -91,7 +91,7 @@ export async function listItemRecords(
 ): Promise<ItemRecord[]> {
   const items = await listItems(executor, itemIds);
   if (items.length === 0) {
-    // Inside `runBulkInsert`, the queries below have no index and would scan their tables.
+    // Inside `runWithoutIndexes`, the queries below have no index and would scan their tables.
     return [];
   }
   const storedIds = items.map(item => item.id);

@@ -1,4 +1,8 @@
-import { deleteAllRecords, runBulkInsert } from '../../../db/backup/restoreRepository';
+import {
+  countStoredRecords,
+  deleteAllRecords,
+  runWithoutIndexes,
+} from '../../../db/backup/restoreRepository';
 import type { Transaction } from '../../../db/database';
 import { listAllPhotoIds } from '../../../db/photoRepository';
 import { writeSettings } from '../../../db/settingsRepository';
@@ -56,6 +60,22 @@ async function mergeRecords(
   return writer.finishMerge();
 }
 
+async function writeRecords(
+  context: OperationContext,
+  transaction: Transaction,
+  request: ApplyRequest,
+): Promise<RestoreResult> {
+  if (request.mode === 'merge' && (await countStoredRecords(transaction)).items > 0) {
+    return mergeRecords(context, transaction, request);
+  }
+  return runWithoutIndexes(transaction, async () => {
+    if (request.mode === 'replace') {
+      await deleteAllRecords(transaction);
+    }
+    return mergeRecords(context, transaction, request);
+  });
+}
+
 /** The only step of a restore that changes stored data. It commits once, or changes nothing. */
 export async function applyBackup(
   context: OperationContext,
@@ -66,15 +86,10 @@ export async function applyBackup(
 
   async function writeRows(transaction: Transaction) {
     const previousPhotoIds = await listAllPhotoIds(transaction);
-    if (mode === 'replace') {
-      await deleteAllRecords(transaction);
-    }
     if (settings) {
       await writeSettings(transaction, settings);
     }
-    const result = await runBulkInsert(transaction, () =>
-      mergeRecords(context, transaction, request),
-    );
+    const result = await writeRecords(context, transaction, request);
     if (mode === 'merge') {
       const stagedIds = new Set(photos.stagedIds);
       const repairedIds = previousPhotoIds.filter(id => stagedIds.has(id));

@@ -82,6 +82,22 @@ it('reproduces items that are too large to stay in memory between checking and w
   expect(await readStoredData(await cloneDevice(source))).toEqual(await readStoredData(source));
 });
 
+it.each([
+  ['text', 'x'.repeat(50_000)],
+  ['dropdown', '🍵'.repeat(120)],
+  ['tags', Array.from({ length: 100 }, (_, index) => String(index).padEnd(120, 'x'))],
+  ['phone', '(1)-'],
+  ['phone', '+1 (202) 555-0100 00'],
+  ['email', '김@localhost'],
+  ['url', 'HTTP://user@[::1]:8080'],
+])('reproduces a value of type %s at the limit of format version 1', async (type, value) => {
+  const source = await createTestContext();
+  const category = await insertCategory(source, 'x'.repeat(40), [buildField('Value', type)]);
+  await insertItem(source, category, { Title: 'x'.repeat(120), Value: value });
+
+  expect(await readStoredData(await cloneDevice(source))).toEqual(await readStoredData(source));
+});
+
 describe('encrypted photos of 3 MB', () => {
   async function transferPhotos() {
     const [source, target] = [await createTestContext(), await createTestContext()];
