@@ -6,7 +6,7 @@ import { normalizeSearchText, splitSearchTerms } from '../../domain/text';
 import { getMatchKey, getPhoneTerm } from '../../domain/valueKeys';
 import { buildRowIdSql } from '../rowIds';
 import { combineSql, type Sql, sql } from '../sql';
-import { computeSignature } from './textSignature';
+import { computeSignature, isSignatureExact } from './textSignature';
 
 // An id query selects one column, item_id, with one row for each matching item, trashed or not.
 
@@ -46,7 +46,9 @@ function buildCategorySql(categoryId: string): Sql {
 function buildSearchSql(query: string): Sql {
   const termTests = splitSearchTerms(query).map(term => {
     const { characterBits, pairBits } = computeSignature(term);
-    const isInText = sql`character_bits & ${characterBits} = ${characterBits}
+    const hasCharacters = sql`character_bits & ${characterBits} = ${characterBits}`;
+    if (isSignatureExact(term)) return hasCharacters;
+    const isInText = sql`${hasCharacters}
       AND pair_bits & ${pairBits} = ${pairBits} AND instr(search_text, ${term})`;
     const phoneTerm = getPhoneTerm(term);
     return phoneTerm === null ? isInText : sql`(${isInText} OR instr(phone_digits, ${phoneTerm}))`;

@@ -21,7 +21,7 @@ export const STATISTICS_SCHEMA = [
   ...['field_value', 'repeat_entry_value'].map(
     table => `CREATE INDEX ${table}_by_month ON ${table} (field_id, substr(day, 1, 7), value_currency,
       day, value_number, item_tag_keys, item_id, item_deleted_at)
-      WHERE value_number IS NOT NULL AND day IS NOT NULL AND item_deleted_at IS NULL`,
+      WHERE value_number IS NOT NULL AND item_deleted_at IS NULL`,
   ),
   `CREATE TRIGGER copy_item_columns AFTER UPDATE OF tag_keys, deleted_at ON item
     WHEN NEW.tag_keys <> OLD.tag_keys OR NEW.deleted_at IS NOT OLD.deleted_at

@@ -24,13 +24,15 @@ function buildRangeSql(range: DayRange): Sql {
     : sql`${isInMonths} AND day BETWEEN ${start} AND ${end}`;
 }
 
-/** A subquery of a number or amount field's values outside Trash, in `range` if one is given. */
-export function buildNumbersSql(source: ValueSource, fieldRowId: Sql, range?: DayRange): Sql {
+/** Must equal the condition of the `_by_month` indexes, which are partial. */
+export const IS_ACTIVE_NUMBER = sql`value_number IS NOT NULL AND item_deleted_at IS NULL`;
+
+/** A subquery of a number or amount field's values in `range`, outside Trash. */
+export function buildNumbersSql(source: ValueSource, fieldRowId: Sql, range: DayRange): Sql {
+  // In field_value only an own value has a day, so the range leaves out those from entries.
   const table = source === 'items' ? sql`field_value` : sql`repeat_entry_value`;
-  // SQLite uses a partial index only if the query repeats its condition.
   return sql`(SELECT * FROM ${table}
-    WHERE value_number IS NOT NULL AND day IS NOT NULL AND item_deleted_at IS NULL
-      AND field_id = ${fieldRowId} AND ${range ? buildRangeSql(range) : sql`TRUE`})`;
+    WHERE field_id = ${fieldRowId} AND ${buildRangeSql(range)} AND ${IS_ACTIVE_NUMBER})`;
 }
 
 /**

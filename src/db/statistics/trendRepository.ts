@@ -4,13 +4,14 @@ import type { TimeAggregate } from '../../domain/statistics/series';
 import { type Executor, selectCount, selectIds } from '../database';
 import { buildRowIdSql } from '../rowIds';
 import { type Sql, sql } from '../sql';
-import { buildNumbersSql, buildValuesSql, type ValueFilter } from './filterSql';
+import { buildNumbersSql, buildValuesSql, IS_ACTIVE_NUMBER, type ValueFilter } from './filterSql';
 
 /** Bounds the time that choosing a default field takes. */
 const SAMPLE_SIZE = 100;
 
 /** Refers to the `field` row of the outer query. */
-const HAS_ENTRY_VALUES = sql`EXISTS ${buildNumbersSql('entries', sql`field.id`)}`;
+const HAS_ENTRY_VALUES = sql`EXISTS (SELECT 1 FROM repeat_entry_value
+  WHERE field_id = field.id AND ${IS_ACTIVE_NUMBER})`;
 
 /** A trend reads entries if any entry, in any period, has a value for the field. */
 export async function getTrendSource(executor: Executor, fieldId: string): Promise<ValueSource> {
