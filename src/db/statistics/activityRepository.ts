@@ -1,40 +1,25 @@
-import type { DayRange, TimeGrouping } from '../../domain/statistics/dayRange';
-import type { BucketCount } from '../../domain/statistics/series';
+import type { DayRange } from '../../domain/statistics/dayRange';
+import type { TimeAggregate } from '../../domain/statistics/series';
 import { type Executor, selectCount } from '../database';
 import { IS_ITEM_ACTIVE } from '../lists/filterSql';
 import { type Sql, sql } from '../sql';
-import { buildBucketStartSql } from './aggregateSql';
+import { buildAggregateListSql, selectAggregates } from './aggregateSql';
 import { buildNumbersSql } from './filterSql';
 
 /** `rowsSql` selects a `day` column. */
-function countByTime(
-  executor: Executor,
-  rowsSql: Sql,
-  grouping: TimeGrouping,
-): Promise<BucketCount[]> {
-  const { start, end } = grouping.range;
-  // The inner grouping follows the index, so only one row per day is sorted.
-  return executor.execute<BucketCount>(
-    sql`SELECT ${buildBucketStartSql(grouping)} AS bucketStart, SUM(count) AS count
-      FROM (
-        SELECT day, COUNT(*) AS count FROM (${rowsSql})
-        WHERE day BETWEEN ${start} AND ${end} GROUP BY day
-      )
-      GROUP BY bucketStart`,
-  );
+function countByDay(executor: Executor, rowsSql: Sql, range: DayRange): Promise<TimeAggregate[]> {
+  const groups = sql`SELECT day AS key, NULL AS currency, COUNT(*) AS count FROM (${rowsSql})
+    WHERE day BETWEEN ${range.start} AND ${range.end} GROUP BY day`;
+  return selectAggregates(executor, buildAggregateListSql('count', groups));
 }
 
-export function countItemsAdded(
-  executor: Executor,
-  grouping: TimeGrouping,
-): Promise<BucketCount[]> {
+export function countItemsAdded(executor: Executor, range: DayRange): Promise<TimeAggregate[]> {
   const itemsSql = sql`SELECT created_day AS day FROM item WHERE deleted_at IS NULL`;
-  return countByTime(executor, itemsSql, grouping);
+  return countByDay(executor, itemsSql, range);
 }
 
-export function countEntries(executor: Executor, grouping: TimeGrouping): Promise<BucketCount[]> {
-  const entriesSql = sql`SELECT day FROM repeat_entry WHERE ${IS_ITEM_ACTIVE}`;
-  return countByTime(executor, entriesSql, grouping);
+export function countEntries(executor: Executor, range: DayRange): Promise<TimeAggregate[]> {
+  return countByDay(executor, sql`SELECT day FROM repeat_entry WHERE ${IS_ITEM_ACTIVE}`, range);
 }
 
 /** Returns whether an item was added, an entry made or a number or amount dated in `range`. */

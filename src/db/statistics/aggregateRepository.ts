@@ -7,8 +7,8 @@ import { buildListSql, type Sql, sql } from '../sql';
 import {
   buildAggregateListSql,
   buildAggregateSql,
-  buildBucketStartSql,
   decodeAggregates,
+  selectAggregates,
 } from './aggregateSql';
 import { buildNumbersSql, buildValuesSql, MONTH, type ValueFilter } from './filterSql';
 
@@ -22,32 +22,28 @@ export interface TagAggregates {
 
 /**
  * Lists one aggregate per currency and day, or per month if the buckets are months or years. Those
- * groups follow the index, so SQLite sorts nothing. The caller merges the aggregates of a week or a
- * year, which have the same key. Each currency's are oldest first.
+ * groups follow the index, so SQLite sorts nothing. Each currency's are oldest first.
  */
 function buildTimeAggregatesSql(values: Sql, grouping: TimeGrouping, aggregation: Aggregation) {
   const isByMonth = grouping.unit === 'month' || grouping.unit === 'year';
   const monthColumns = sql`${MONTH}, value_currency`;
   const groupColumns = isByMonth ? monthColumns : sql`${monthColumns}, day`;
-  // A month's day comes from an arbitrary row. Every row gives the same bucket.
+  // A month's key is the day of any of its rows, which all lie in one bucket.
   return buildAggregateListSql(
-    buildBucketStartSql(grouping),
-    sql`SELECT day, value_currency AS currency, ${buildAggregateSql(aggregation, 'values')}
+    aggregation,
+    sql`SELECT day AS key, value_currency AS currency, ${buildAggregateSql(aggregation, 'values')}
       FROM ${values} GROUP BY ${groupColumns} ORDER BY ${groupColumns}`,
   );
 }
 
-export async function aggregateByTime(
+export function aggregateByTime(
   executor: Executor,
   filter: ValueFilter,
   grouping: TimeGrouping,
   aggregation: Aggregation,
 ): Promise<TimeAggregate[]> {
-  const { json } = await selectRow<{ json: string }>(
-    executor,
-    sql`SELECT ${buildTimeAggregatesSql(buildValuesSql(filter), grouping, aggregation)} AS json`,
-  );
-  return decodeAggregates(json);
+  const values = buildValuesSql(filter);
+  return selectAggregates(executor, buildTimeAggregatesSql(values, grouping, aggregation));
 }
 
 /** Like `aggregateByTime`, for the sums of several amount fields. The result is keyed by field id. */
@@ -81,13 +77,13 @@ export async function aggregateByTag(
 ): Promise<TagAggregates> {
   const mergedColumns = buildAggregateSql(aggregation, 'aggregates');
   const byTagSql = buildAggregateListSql(
-    sql`(SELECT name FROM tag WHERE tag_key = member_key)`,
-    sql`SELECT member.value AS member_key, currency, ${mergedColumns}
-      FROM tag_set LEFT JOIN json_each(item_tag_keys) AS member GROUP BY member_key, currency`,
+    aggregation,
+    sql`SELECT (SELECT name FROM tag WHERE tag_key = member.value) AS key, currency, ${mergedColumns}
+      FROM tag_set LEFT JOIN json_each(item_tag_keys) AS member GROUP BY member.value, currency`,
   );
   const overallSql = buildAggregateListSql(
-    sql`NULL`,
-    sql`SELECT currency, ${mergedColumns} FROM tag_set GROUP BY currency`,
+    aggregation,
+    sql`SELECT NULL AS key, currency, ${mergedColumns} FROM tag_set GROUP BY currency`,
   );
   const { byTag, overall } = await selectRow<Record<keyof TagAggregates, string>>(
     executor,

@@ -1,11 +1,12 @@
 import type { Aggregation } from '../../domain/customStatistic';
 import type { GroupAggregate } from '../../domain/statistics/aggregate';
-import type { TimeGrouping, TimeUnit } from '../../domain/statistics/dayRange';
+import { type Executor, selectRow } from '../database';
 import { createRawSql, type Sql, sql } from '../sql';
 
 // SUM overflows at 2^63, and its result returns as a double, which is exact only up to 2^53.
 // A value is below 2^50, so the sums of its two 25-bit halves stay exact for 2^28 rows.
 const LOW_BIT_COUNT = 25;
+const HIGH_FACTOR = BigInt(2 ** LOW_BIT_COUNT);
 
 /** Each column's expression over values, and over rows that already have the column. */
 const COLUMNS = {
@@ -27,51 +28,48 @@ const COLUMNS_BY_AGGREGATION: Record<Aggregation, Column[]> = {
   average: ['count', 'highSum', 'lowSum', 'min', 'max'],
 };
 
-/** Selects every aggregate column. Those that `aggregation` does not need are 0. */
 export function buildAggregateSql(aggregation: Aggregation, input: 'values' | 'aggregates'): Sql {
-  const columns = Object.entries(COLUMNS).map(([name, expressions]) => {
-    const isNeeded = COLUMNS_BY_AGGREGATION[aggregation].some(column => column === name);
-    return `${isNeeded ? expressions[input] : 0} AS ${name}`;
-  });
-  return createRawSql(columns.join(', '));
+  const columns = COLUMNS_BY_AGGREGATION[aggregation];
+  return createRawSql(columns.map(column => `${COLUMNS[column][input]} AS ${column}`).join(', '));
 }
 
 /**
- * An expression that lists the rows of `groups` as JSON, because the driver converts each result
- * row slowly. `groups` selects `currency`, the aggregate columns and what `key` refers to.
+ * An expression for the rows of `groups` as JSON with one array per column, which is faster to build
+ * and to read than rows. `groups` selects `key`, `currency` and the columns of `aggregation`.
  */
-export function buildAggregateListSql(key: Sql, groups: Sql): Sql {
-  return sql`(SELECT json_group_array(json_array(${key}, currency, count, highSum, lowSum, min, max))
-    FROM (${groups}))`;
+export function buildAggregateListSql(aggregation: Aggregation, groups: Sql): Sql {
+  const properties = ['key', 'currency', ...COLUMNS_BY_AGGREGATION[aggregation]].map(
+    column => `'${column}', json_group_array(${column})`,
+  );
+  return sql`(SELECT json_object(${createRawSql(properties.join(', '))}) FROM (${groups}))`;
 }
 
-type AggregateTuple<Key> = [
-  key: Key,
-  currency: string | null,
-  count: number,
-  highSum: number,
-  lowSum: number,
-  min: number,
-  max: number,
-];
+interface AggregateList<Key> extends Partial<Record<Column, number[]>> {
+  key: Key[];
+  currency: (string | null)[];
+}
 
-/** Decodes the result of `buildAggregateListSql`. */
+/** Decodes the result of `buildAggregateListSql`. What its aggregation does not need is 0. */
 export function decodeAggregates<Key>(json: string): GroupAggregate<Key>[] {
-  const tuples: AggregateTuple<Key>[] = JSON.parse(json);
-  return tuples.map(([key, currency, count, highSum, lowSum, min, max]) => {
-    const sum = (BigInt(highSum) << BigInt(LOW_BIT_COUNT)) + BigInt(lowSum);
-    return { key, currency, count, sum, min, max };
-  });
+  const list: AggregateList<Key> = JSON.parse(json);
+  return list.key.map((key, index) => ({
+    key,
+    currency: list.currency[index] ?? null,
+    count: list.count?.[index] ?? 0,
+    sum: BigInt(list.highSum?.[index] ?? 0) * HIGH_FACTOR + BigInt(list.lowSum?.[index] ?? 0),
+    min: list.min?.[index] ?? 0,
+    max: list.max?.[index] ?? 0,
+  }));
 }
 
-/** The `start` of the bucket of `listTimeBuckets` that contains the `day` column. */
-export function buildBucketStartSql({ range, unit, firstWeekday }: TimeGrouping): Sql {
-  const unitStarts: Record<TimeUnit, Sql> = {
-    day: sql`day`,
-    // The weekday modifier moves forward, so it starts from six days earlier.
-    week: sql`date(day, '-6 days', ${`weekday ${firstWeekday}`})`,
-    month: sql`substr(day, 1, 7) || '-01'`,
-    year: sql`substr(day, 1, 4) || '-01-01'`,
-  };
-  return sql`max(${unitStarts[unit]}, ${range.start})`;
+/** Runs an expression from `buildAggregateListSql`. */
+export async function selectAggregates<Key>(
+  executor: Executor,
+  aggregateList: Sql,
+): Promise<GroupAggregate<Key>[]> {
+  const { json } = await selectRow<{ json: string }>(
+    executor,
+    sql`SELECT ${aggregateList} AS json`,
+  );
+  return decodeAggregates(json);
 }

@@ -16,18 +16,17 @@ export interface GroupAggregate<Key> extends Aggregate {
   currency: string | null;
 }
 
-export const EMPTY_AGGREGATE: Aggregate = { count: 0, sum: 0n, min: Infinity, max: -Infinity };
+const EMPTY_AGGREGATE: Aggregate = { count: 0, sum: 0n, min: Infinity, max: -Infinity };
 
 export function mergeAggregates(aggregates: readonly Aggregate[]): Aggregate {
-  return aggregates.reduce(
-    (merged, { count, sum, min, max }) => ({
-      count: merged.count + count,
-      sum: merged.sum + sum,
-      min: Math.min(merged.min, min),
-      max: Math.max(merged.max, max),
-    }),
-    EMPTY_AGGREGATE,
-  );
+  let { count, sum, min, max } = EMPTY_AGGREGATE;
+  for (const aggregate of aggregates) {
+    count += aggregate.count;
+    sum += aggregate.sum;
+    min = Math.min(min, aggregate.min);
+    max = Math.max(max, aggregate.max);
+  }
+  return { count, sum, min, max };
 }
 
 /** Without values, a count and a sum are 0, and the other aggregations are null. */
@@ -57,6 +56,9 @@ export function applyAggregation(
  * if they have more, so that the average never leaves the range of the values.
  */
 export function computeAverage({ count, sum, min, max }: Aggregate, measure: Measure): bigint {
+  if (min === max) {
+    return BigInt(min);
+  }
   let step = BigInt(10 ** (getScale(measure) - getUsualDecimalCount(measure)));
   for (const value of [sum, BigInt(min), BigInt(max)]) {
     while (value % step !== 0n) step /= 10n;

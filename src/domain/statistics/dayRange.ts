@@ -85,6 +85,22 @@ export function listTimeBuckets({ range, unit, firstWeekday }: TimeGrouping): Ti
   return buckets;
 }
 
+/** A binary search of the result of `listTimeBuckets`, whose range must contain `day`. */
+export function findBucketIndex(buckets: readonly TimeBucket[], day: CalendarDay): number {
+  let lowIndex = 0;
+  let highIndex = buckets.length - 1;
+  while (lowIndex < highIndex) {
+    const middleIndex = (lowIndex + highIndex) >> 1;
+    const bucket = buckets[middleIndex];
+    if (bucket && bucket.end < day) {
+      lowIndex = middleIndex + 1;
+    } else {
+      highIndex = middleIndex;
+    }
+  }
+  return lowIndex;
+}
+
 /** Returns the finest unit that divides `range` into a readable number of bars. */
 export function chooseTimeUnit(range: DayRange): TimeUnit {
   const dayCount = countDays(range);

@@ -1,13 +1,8 @@
 import type { CalendarDay } from '../calendarDay';
 import { groupBy } from '../collections';
 import type { Aggregation } from '../customStatistic';
-import {
-  applyAggregation,
-  compareDescending,
-  EMPTY_AGGREGATE,
-  type GroupAggregate,
-} from './aggregate';
-import { listTimeBuckets, type TimeBucket, type TimeGrouping } from './dayRange';
+import { applyAggregation, compareDescending, type GroupAggregate } from './aggregate';
+import { findBucketIndex, listTimeBuckets, type TimeBucket, type TimeGrouping } from './dayRange';
 import { COUNT_MEASURE, type Measure } from './measure';
 
 /** The number of tag names that fit under a chart on a narrow phone. */
@@ -38,16 +33,11 @@ export interface SummarizedSeries extends Series {
   overallValue: bigint | null;
 }
 
-/** Keyed by the start of its bucket. */
+/** Its values lie in one bucket, and its key is the day of one of them. */
 export type TimeAggregate = GroupAggregate<CalendarDay>;
 
 /** Keyed by its tag, or by null for untagged items. */
 export type TagAggregate = GroupAggregate<string | null>;
-
-export interface BucketCount {
-  bucketStart: CalendarDay;
-  count: number;
-}
 
 /** Has one point per element of `values`, which are oldest first, and none for other days. */
 export function buildTimeline(
@@ -70,28 +60,22 @@ export function buildTimeSeries(
   aggregation: Aggregation,
   measure: Measure,
 ): SummarizedSeries {
-  const aggregatesByStart = groupBy(aggregates, aggregate => aggregate.key);
+  const aggregatesByIndex = groupBy(aggregates, ({ key }) => findBucketIndex(buckets, key));
   return {
     measure,
-    points: buckets.map(bucket => ({
+    points: buckets.map((bucket, index) => ({
       bucket,
-      value: applyAggregation(aggregation, aggregatesByStart.get(bucket.start) ?? [], measure),
+      value: applyAggregation(aggregation, aggregatesByIndex.get(index) ?? [], measure),
     })),
     overallValue: applyAggregation(aggregation, aggregates, measure),
   };
 }
 
 export function buildCountSeries(
-  counts: readonly BucketCount[],
+  counts: readonly TimeAggregate[],
   grouping: TimeGrouping,
 ): SummarizedSeries {
-  const aggregates = counts.map(({ bucketStart, count }) => ({
-    ...EMPTY_AGGREGATE,
-    key: bucketStart,
-    currency: null,
-    count,
-  }));
-  return buildTimeSeries(aggregates, listTimeBuckets(grouping), 'count', COUNT_MEASURE);
+  return buildTimeSeries(counts, listTimeBuckets(grouping), 'count', COUNT_MEASURE);
 }
 
 export function buildTagPoints(

@@ -6,12 +6,12 @@ export async function computeItemsAdded({
   executor,
   grouping,
 }: StatisticsScope): Promise<SummarizedSeries> {
-  return buildCountSeries(await countItemsAdded(executor, grouping), grouping);
+  return buildCountSeries(await countItemsAdded(executor, grouping.range), grouping);
 }
 
 export async function computeEntries({
   executor,
   grouping,
 }: StatisticsScope): Promise<SummarizedSeries> {
-  return buildCountSeries(await countEntries(executor, grouping), grouping);
+  return buildCountSeries(await countEntries(executor, grouping.range), grouping);
 }
