@@ -11,39 +11,63 @@ export interface RowSet {
   rows: SqlValue[][];
 }
 
-export async function insertRows(
+/** `values` lists the rows one after another. */
+async function insertValues(
   transaction: Transaction,
-  { table, columns, rows }: RowSet,
+  { table, columns }: Omit<RowSet, 'rows'>,
+  values: readonly SqlValue[],
   conflictClause = '',
 ): Promise<void> {
   const rowPlaceholders = `(${columns.map(() => '?').join(',')})`;
-  for (const batch of splitIntoBatches(rows, ROWS_PER_STATEMENT)) {
-    const placeholders = batch.map(() => rowPlaceholders).join(',');
+  for (const parameters of splitIntoBatches(values, ROWS_PER_STATEMENT * columns.length)) {
+    const placeholders = Array(parameters.length / columns.length)
+      .fill(rowPlaceholders)
+      .join(',');
     await transaction.execute({
       text: `INSERT INTO ${table} (${columns.join(',')}) VALUES ${placeholders} ${conflictClause}`,
-      parameters: concatenateArrays(batch),
+      parameters,
     });
   }
 }
 
+export function insertRows(
+  transaction: Transaction,
+  rowSet: RowSet,
+  conflictClause?: string,
+): Promise<void> {
+  return insertValues(transaction, rowSet, concatenateArrays(rowSet.rows), conflictClause);
+}
+
+function getNonNullMask(row: readonly SqlValue[]): number {
+  let mask = 0;
+  for (let index = 0; index < row.length; index++) {
+    if (row[index] !== null) mask |= 1 << index;
+  }
+  return mask;
+}
+
+function listNonNullValues(rows: readonly SqlValue[][]): SqlValue[] {
+  const values: SqlValue[] = [];
+  for (const row of rows) {
+    for (const value of row) {
+      if (value !== null) values.push(value);
+    }
+  }
+  return values;
+}
+
 /**
  * Like `insertRows`, in any order, for rows that are mostly null. Preparing a statement takes time
- * per parameter, so rows with the same non-null columns are inserted together. A null
- * therefore stores the column's default.
+ * per parameter, so rows with the same non-null columns are inserted together. A null therefore
+ * stores the column's default.
  */
 export async function insertSparseRows(
   transaction: Transaction,
   { table, columns, rows }: RowSet,
 ): Promise<void> {
-  const getColumnMask = (row: SqlValue[]) =>
-    row.reduce<number>((mask, value, index) => (value === null ? mask : mask | (1 << index)), 0);
-
-  for (const [columnMask, group] of groupBy(rows, getColumnMask)) {
-    await insertRows(transaction, {
-      table,
-      columns: columns.filter((_, index) => columnMask & (1 << index)),
-      rows: group.map(row => row.filter(value => value !== null)),
-    });
+  for (const [mask, group] of groupBy(rows, getNonNullMask)) {
+    const groupColumns = columns.filter((_, index) => mask & (1 << index));
+    await insertValues(transaction, { table, columns: groupColumns }, listNonNullValues(group));
   }
 }
 

@@ -12,6 +12,8 @@ export interface FieldMapper {
   mapFieldId(sourceFieldId: string): string;
   /** True if a source field maps to `targetFieldId`. */
   hasSource(targetFieldId: string): boolean;
+  /** True if the merged category already has every source field, under the same id. */
+  isIdentity: boolean;
 }
 
 /** The categories of a running merge. They gain a field when a record first needs it. */
@@ -52,7 +54,9 @@ export function createCategoryMerge(sides: Record<Side, readonly Category[]>): C
 
   function createFieldMapper(source: Category, targetCategoryId: string): FieldMapper {
     const sourceFields = indexById(source.fields);
-    const targetIdsBySourceId = matchFields(source, getCategory(targetCategoryId));
+    const target = getCategory(targetCategoryId);
+    const targetFields = indexById(target.fields);
+    const targetIdsBySourceId = matchFields(source, target);
     const targetIds = new Set(targetIdsBySourceId.values());
     return {
       mapFieldId: sourceFieldId =>
@@ -62,6 +66,9 @@ export function createCategoryMerge(sides: Record<Side, readonly Category[]>): C
           getRequired(targetIdsBySourceId, sourceFieldId),
         ),
       hasSource: targetFieldId => targetIds.has(targetFieldId),
+      isIdentity: [...targetIdsBySourceId].every(
+        ([sourceId, targetId]) => sourceId === targetId && targetFields.has(targetId),
+      ),
     };
   }
 

@@ -17,6 +17,9 @@ function mapChange(change: ValueChange, mapper: FieldMapper): ValueChange {
 /** Fits an item that only the backup has to its merged category. */
 export function mapNewItem(incoming: ItemRecord, categories: CategoryMerge): ItemRecord {
   const mapper = categories.getFieldMapper('incoming', incoming.categoryId, incoming.categoryId);
+  if (mapper.isIdentity) {
+    return incoming;
+  }
   return {
     ...incoming,
     values: mapValues(incoming.values, mapper),
