@@ -1,3 +1,4 @@
+import { buf as computeCrc32 } from 'crc-32';
 import { Inflate, Zip as ZipWriter, ZipDeflate, ZipPassThrough } from 'fflate';
 
 import type { FileSystem } from '../../src/services/fileSystem';
@@ -112,9 +113,7 @@ async function extractEntry(
 
   const outputChunks: Uint8Array[] = [];
   const inflater = new Inflate(chunk => outputChunks.push(chunk));
-  // A pass-through entry is fflate's only public CRC-32 implementation.
-  const checksum = new ZipPassThrough(header.name);
-  checksum.ondata = () => undefined;
+  let checksum = 0;
 
   const position = await locateEntryData(fileSystem, archivePath, header);
   const range = { path: archivePath, position, byteCount: header.compressedByteCount };
@@ -125,14 +124,13 @@ async function extractEntry(
       outputChunks.push(chunk);
     }
     for (const outputChunk of outputChunks.splice(0)) {
-      checksum.push(outputChunk);
+      checksum = computeCrc32(outputChunk, checksum);
       await fileSystem.appendBytes(outputPath, outputChunk);
     }
   });
 
-  checksum.push(new Uint8Array(), true);
-  if (checksum.crc !== header.crc) {
-    throw new Error(`Entry ${header.name} has CRC ${checksum.crc}; expected ${header.crc}`);
+  if (checksum !== header.crc) {
+    throw new Error(`Entry ${header.name} has CRC ${checksum}; expected ${header.crc}`);
   }
 }
 

@@ -17,6 +17,7 @@ interface SqliteExports {
   ): number;
   sqlite3_bind_parameter_count(statement: Pointer): number;
   sqlite3_bind_null(statement: Pointer, position: number): number;
+  sqlite3_bind_int(statement: Pointer, position: number, value: number): number;
   sqlite3_bind_int64(statement: Pointer, position: number, value: bigint): number;
   sqlite3_bind_double(statement: Pointer, position: number, value: number): number;
   sqlite3_bind_text(
@@ -55,14 +56,19 @@ export class StatementRunner {
 
   runStatement(sql: string, parameters: readonly SqlValue[]): SqlRow[] {
     const { statement, remainingSql } = this.prepareStatement(sql);
+    // One allocation holds every text parameter, each followed by a NUL.
+    const texts = this.allocateText(
+      parameters.filter(value => typeof value === 'string').join('\0'),
+    );
     try {
       if (statement === 0 || remainingSql.trim() !== '') {
         throw new Error(`Expected exactly one statement: ${sql}`);
       }
-      this.bindParameters(statement, parameters);
+      this.bindParameters(statement, parameters, texts);
       return this.readRows(statement);
     } finally {
       this.api.sqlite3_finalize(statement);
+      this.module.wasm.dealloc(texts);
     }
   }
 
@@ -91,26 +97,33 @@ export class StatementRunner {
     }
   }
 
-  private bindParameters(statement: Pointer, parameters: readonly SqlValue[]): void {
+  private bindParameters(
+    statement: Pointer,
+    parameters: readonly SqlValue[],
+    texts: Pointer,
+  ): void {
     const expectedCount = this.api.sqlite3_bind_parameter_count(statement);
     if (parameters.length !== expectedCount) {
       throw new Error(`Expected ${expectedCount} parameters, received ${parameters.length}`);
     }
-    for (let index = 0; index < expectedCount; index++) {
-      this.checkResultCode(this.bindValue(statement, index + 1, parameters[index]));
-    }
+    let text = texts;
+    parameters.forEach((value, index) => {
+      this.checkResultCode(this.bindValue(statement, index + 1, value, text));
+      if (typeof value === 'string') text += Buffer.byteLength(value) + 1;
+    });
   }
 
-  private bindValue(statement: Pointer, position: number, value: unknown): number {
+  /** If `value` is a string, `text` points to its bytes. */
+  private bindValue(statement: Pointer, position: number, value: unknown, text: Pointer): number {
     if (value === null) return this.api.sqlite3_bind_null(statement, position);
     if (typeof value === 'string') {
-      const text = this.allocateText(value);
-      const destructor = this.module.capi.SQLITE_WASM_DEALLOC;
-      return this.api.sqlite3_bind_text(statement, position, text, NUL_TERMINATED, destructor);
+      const { SQLITE_STATIC } = this.module.capi;
+      return this.api.sqlite3_bind_text(statement, position, text, NUL_TERMINATED, SQLITE_STATIC);
     }
     if (typeof value !== 'number' || Number.isNaN(value)) {
       throw new Error(`Parameter ${position} must be a string, a number or null: ${String(value)}`);
     }
+    if (value === (value | 0)) return this.api.sqlite3_bind_int(statement, position, value);
     return Number.isInteger(value) && Math.abs(value) < 2 ** 63
       ? this.api.sqlite3_bind_int64(statement, position, BigInt(value))
       : this.api.sqlite3_bind_double(statement, position, value);
