@@ -30,3 +30,7 @@ export const {
   useDuplicateItemMutation,
   useSetItemValueMutation,
 } = itemsApi;
+
+export function preloadItemDetail(itemId: string) {
+  return itemsApi.endpoints.getItemDetail.initiate(itemId, { subscribe: false });
+}

@@ -1,12 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import {
   FlashList,
   type FlashListRef,
   type ListRenderItemInfo,
   type ViewToken,
 } from '@shopify/flash-list';
-import { type ReactElement, type Ref, useCallback } from 'react';
-import { Keyboard } from 'react-native';
+import type { ReactElement, Ref } from 'react';
 
 import { ItemCard } from '../../../components/items/ItemCard';
 import { UNANCHORED_POSITION } from '../../../components/lists/contentPosition';
@@ -15,6 +13,7 @@ import { useScrollProps } from '../../../components/screens/useScrollProps';
 import { ErrorState } from '../../../components/states/ErrorState';
 import { LoadingState } from '../../../components/states/LoadingState';
 import type { ListedItem } from '../../../domain/searchMatch';
+import { useOpenItem } from '../../items/hooks/useOpenItem';
 import type { Selection } from '../../selection/hooks/useSelection';
 import type { ItemListController } from '../hooks/useItemList';
 
@@ -48,18 +47,10 @@ export function ItemList({
   onRestore,
   ref,
 }: ItemListProps) {
-  const navigation = useNavigation();
+  const openItem = useOpenItem();
   const { items, loadedQuery, hasNextPage, failure } = list;
   const { isSelecting, selectedIds, toggleItem, handleLongPress } = selection;
   const scrollProps = useScrollProps({ hasFab: hasFab && !isSelecting, paddingTop: 0 });
-
-  const openItem = useCallback(
-    (itemId: string) => {
-      Keyboard.dismiss();
-      navigation.navigate('ItemDetail', { itemId });
-    },
-    [navigation],
-  );
 
   function renderItem({ item }: ListRenderItemInfo<ListedItem>) {
     const cardProps = isSelecting
