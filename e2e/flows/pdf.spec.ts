@@ -2,7 +2,15 @@ import { execFileSync } from 'node:child_process';
 
 import type { Page } from '@playwright/test';
 
-import { createPhotoFile, expect, openApp, pickFiles, receivePdf, test } from '../support';
+import {
+  createPhotoFile,
+  expect,
+  openApp,
+  openMenu,
+  pickFiles,
+  receivePdf,
+  test,
+} from '../support';
 import { printPdf } from '../support/printPdf';
 
 const TITLE = '김치 冷蔵庫 café <b>';
@@ -45,7 +53,7 @@ test('prints every character and every photo of an item', async ({ page }) => {
   await page.getByRole('button', { name: TITLE }).click();
   await expect(page.getByRole('heading', { name: TITLE })).toBeVisible();
 
-  await page.getByRole('button', { name: 'More' }).click();
+  await openMenu(page.getByRole('button', { name: 'More' }));
   const pdfPage = await receivePdf(page.getByRole('button', { name: 'Export PDF' }));
   const path = await printPdf(pdfPage, 'item');
 

@@ -1,6 +1,6 @@
 import type { FrameLocator, Page } from '@playwright/test';
 
-import { expect, openApp, test } from '../support';
+import { expect, openApp, openMenu, test } from '../support';
 
 function getAllTab(app: Page | FrameLocator) {
   return app.getByRole('tab', { name: /^All/ });
@@ -8,7 +8,7 @@ function getAllTab(app: Page | FrameLocator) {
 
 async function deleteYogurt(app: Page | FrameLocator) {
   await app.getByRole('button', { name: /^Greek yogurt/ }).click();
-  await app.getByRole('button', { name: 'More' }).click();
+  await openMenu(app.getByRole('button', { name: 'More' }));
   await app.getByRole('button', { name: 'Delete' }).click();
   await expect(getAllTab(app)).toHaveAccessibleName('All, 57');
 }

@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { defineScenes, expect, pressDialogButton } from '../support';
+import { defineScenes, expect, openMenu, pressDialogButton } from '../support';
 import { pressUntilVisible } from '../support/pressUntilVisible';
 
 function getButton(page: Page, name: string) {
@@ -80,7 +80,7 @@ defineScenes('history entries', { dataset: 'sample' }, async ({ page, t, capture
   await capture('history-entry-change-sheet');
   await getButton(page, t('history.changes.restore')).click();
 
-  await getButton(page, t('common.more')).click();
+  await openMenu(getButton(page, t('common.more')));
   await getButton(page, t('common.delete')).click();
   await page.getByRole('tab', { name: t('trash.title') }).click();
   await getRow(page, 'Ethiopia Guji beans').click();

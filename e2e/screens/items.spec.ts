@@ -5,6 +5,7 @@ import {
   createPhotoFile,
   defineScenes,
   expect,
+  openMenu,
   pickDate,
   pickFiles,
   pressDialogButton,
@@ -29,7 +30,7 @@ defineScenes('items detail', { dataset: 'sample' }, async ({ page, t, capture })
   await expect(getButton(page, t('common.edit'))).toBeVisible();
   await capture('items-detail');
 
-  await getButton(page, t('common.more')).click();
+  await openMenu(getButton(page, t('common.more')));
   await capture('items-detail-menu');
   await getButton(page, t('common.cancel')).click();
 
@@ -60,7 +61,7 @@ defineScenes('items detail', { dataset: 'sample' }, async ({ page, t, capture })
   await expect(getButton(page, t('common.edit'))).toBeVisible();
   await capture('items-detail-no-photo');
 
-  await getButton(page, t('common.more')).click();
+  await openMenu(getButton(page, t('common.more')));
   await getButton(page, t('common.delete')).click();
   await page.getByRole('tab', { name: t('trash.title') }).click();
   await getRow(page, 'Allergy tablets').click();
@@ -151,7 +152,7 @@ defineScenes('items missing data', { dataset: 'empty' }, async ({ page, t, captu
   await capture('items-detail-missing-photo');
 
   // The alert fires after the menu opens, because its banner covers the header.
-  await getButton(page, t('common.more')).click();
+  await openMenu(getButton(page, t('common.more')));
   await device.advanceClock({ days: 3 });
   await getButton(page, t('common.delete')).click();
   await page.getByRole('tab', { name: t('trash.title') }).click();

@@ -1,12 +1,12 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
-import { defineScenes, expect, pressDialogButton } from '../support';
+import { defineScenes, expect, openMenu, pressDialogButton } from '../support';
 import { pressUntilVisible } from '../support/pressUntilVisible';
 import { chooseOption, closeSheetWith, getRow } from '../support/rows';
 
 async function openManageTabs(page: Page, t: TFunction) {
-  await getRow(page, t('common.more')).click();
+  await openMenu(getRow(page, t('common.more')));
   await page.getByText(t('tabs.manage.title')).click();
 }
 

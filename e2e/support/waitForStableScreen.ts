@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Frame, Page } from '@playwright/test';
 
 const LIMITS = {
   /** Script-driven animations and pending queries show up only as DOM mutations. */
@@ -8,7 +8,7 @@ const LIMITS = {
 };
 
 /** Resolves once fonts and images have loaded, finite animations have ended and the DOM is idle. */
-export async function waitForStableScreen(page: Page): Promise<void> {
+export async function waitForStableScreen(page: Page | Frame): Promise<void> {
   await page.evaluate(async ({ stableFrameCount, maxFrameCount }) => {
     const isLoading = () =>
       document.fonts.status === 'loading' ||

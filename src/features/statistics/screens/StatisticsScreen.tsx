@@ -41,7 +41,8 @@ export function StatisticsScreen({ navigation }: ScreenProps<'Statistics'>) {
     {
       icon: 'plus',
       label: t('statistics.custom.new'),
-      isDisabled: !hasCategories,
+      // A statistic is recognized as new by comparison with the loaded ones.
+      isDisabled: !hasCategories || !detailsQuery.data,
       onPress: openBuilder,
     },
   ];
