@@ -11,7 +11,10 @@ export interface RowSet {
   rows: SqlValue[][];
 }
 
-/** `values` lists the rows one after another. */
+/**
+ * `values` lists the rows one after another. With OR FAIL, SQLite keeps no journal to undo the one
+ * statement. None is needed, because a failure rolls back the whole transaction.
+ */
 async function insertValues(
   transaction: Transaction,
   { table, columns }: Omit<RowSet, 'rows'>,
@@ -24,7 +27,8 @@ async function insertValues(
       .fill(rowPlaceholders)
       .join(',');
     await transaction.execute({
-      text: `INSERT INTO ${table} (${columns.join(',')}) VALUES ${placeholders} ${conflictClause}`,
+      text: `INSERT OR FAIL INTO ${table} (${columns.join(',')})
+        VALUES ${placeholders} ${conflictClause}`,
       parameters,
     });
   }

@@ -43,8 +43,8 @@ export function getMatchKey(value: FieldValue): string | number {
   }
 }
 
-/** Returns the key that orders a list by `field`, or null if the value sorts as empty. */
-export function getSortKey(field: Field, value: FieldValue): string | number | null {
+/** Returns the key that orders a list by `field`. */
+export function getSortKey(field: Field, value: FieldValue): string | number {
   switch (value.type) {
     case 'text':
     case 'email':
@@ -61,7 +61,6 @@ export function getSortKey(field: Field, value: FieldValue): string | number | n
       return value.currency + String(value.scaled).padStart(String(MAX_SCALED_VALUE).length, '0');
     case 'switch':
     case 'checkbox':
-      return value.isOn ? 1 : null;
     case 'phone':
     case 'number':
     case 'date':

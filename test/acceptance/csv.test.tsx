@@ -130,7 +130,7 @@ describe('import', () => {
   it('can be retried after a failed write', async () => {
     const app = await pickOnNewInstall('Name\nKettle');
     await injectFault(app.services, {
-      pattern: /^INSERT INTO item /,
+      pattern: /^INSERT .*INTO item /,
       error: new Error('database or disk is full'),
     });
 

@@ -123,7 +123,7 @@ describe('a new tab', () => {
     const { services } = await renderNewCondition('Expiry');
     await pressButton('Done');
     await injectFault(services, {
-      pattern: /INSERT INTO saved_tab/,
+      pattern: /INSERT .*INTO saved_tab/,
       error: new Error('database or disk is full'),
     });
 

@@ -36,7 +36,7 @@ export async function assertCurrentValues({ database }: TestContext, state: Stor
       itemId,
       fieldId: field.id,
       value,
-      sortKey: getSortKey(field, value),
+      sortKey: 'isOn' in value && !value.isOn ? null : getSortKey(field, value),
       matchKey: getMatchKey(value),
     })),
   );

@@ -40,6 +40,7 @@ const ITEM_TABLES = [
   'field_value',
   'item_search',
   'item_tag',
+  'alert',
   'item',
 ];
 

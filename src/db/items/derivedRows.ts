@@ -1,7 +1,5 @@
-import { concatenateArrays } from '../../domain/collections';
 import { getTagKey } from '../../domain/tags';
 import { normalizeSearchText } from '../../domain/text';
-import { getMatchKey, listSearchableTexts } from '../../domain/valueKeys';
 import type { SqlValue } from '../../services/sqlite';
 import type { Transaction } from '../database';
 import { insertRows } from '../insertRows';
@@ -19,19 +17,29 @@ export async function writeDerivedRows(
   await insertTagRows(transaction, items);
 }
 
+function buildSearchRow({ itemRowId, filledFields }: BatchItem): SqlValue[] {
+  const texts: string[] = [];
+  const phoneDigits: string[] = [];
+  for (const { currentValue, matchText } of filledFields) {
+    if (matchText === null) continue;
+    if (currentValue.type === 'phone') {
+      texts.push(normalizeSearchText(currentValue.text));
+      phoneDigits.push(matchText);
+    } else {
+      texts.push(matchText);
+    }
+  }
+  // A search term has no whitespace, so it cannot match across the line break between values.
+  const searchText = texts.join('\n');
+  const { characterBits, pairBits } = computeSignature(searchText);
+  return [itemRowId, characterBits, pairBits, searchText, phoneDigits.join('\n')];
+}
+
 function insertSearchRows(transaction: Transaction, items: readonly BatchItem[]): Promise<void> {
   return insertRows(transaction, {
     table: 'item_search',
     columns: ['item_id', 'character_bits', 'pair_bits', 'search_text', 'phone_digits'],
-    rows: items.map(({ itemRowId, currentValues }) => {
-      const texts = concatenateArrays(currentValues.map(listSearchableTexts));
-      const phoneValues = currentValues.filter(value => value.type === 'phone');
-      // A search term has no whitespace, so it cannot match across the line break between values.
-      const searchText = normalizeSearchText(texts.join('\n'));
-      const phoneDigits = phoneValues.map(getMatchKey).join('\n');
-      const { characterBits, pairBits } = computeSignature(searchText);
-      return [itemRowId, characterBits, pairBits, searchText, phoneDigits];
-    }),
+    rows: items.map(buildSearchRow),
   });
 }
 

@@ -6,6 +6,7 @@ import type { Field } from '../../domain/field';
 import type { FieldValue } from '../../domain/fieldValue';
 import { getOwnValuesDay, type Item } from '../../domain/item';
 import { getTagKey } from '../../domain/tags';
+import { getMatchKey } from '../../domain/valueKeys';
 import type { Transaction } from '../database';
 import { allocateRowIds, type GetRowId, loadDefinitionRowIds } from '../rowIds';
 import { createHistoryOwners, type HistoryOwners, type OwnerItem } from './historyOwners';
@@ -17,6 +18,8 @@ export interface FilledField {
   fieldRowId: number;
   ownValue: FieldValue | undefined;
   currentValue: FieldValue;
+  /** The match key of `currentValue`, if that is text or tags. */
+  matchText: string | null;
 }
 
 interface CurrentTag {
@@ -31,7 +34,6 @@ export interface BatchItem extends OwnerItem {
   categoryRowId: number;
   valuesDay: CalendarDay;
   filledFields: FilledField[];
-  currentValues: FieldValue[];
   tags: CurrentTag[];
 }
 
@@ -65,7 +67,15 @@ function listFilledFields(
     const currentValue = currentValues[field.id];
     if (currentValue) {
       const fieldRowId = getFieldRowId(field.id);
-      filledFields.push({ field, fieldRowId, ownValue: item.values[field.id], currentValue });
+      const hasText = 'text' in currentValue || currentValue.type === 'tags';
+      const matchText = hasText ? String(getMatchKey(currentValue)) : null;
+      filledFields.push({
+        field,
+        fieldRowId,
+        ownValue: item.values[field.id],
+        currentValue,
+        matchText,
+      });
     }
   }
   return filledFields;
@@ -108,7 +118,6 @@ export async function prepareItemBatch(
       categoryRowId: getDefinitionRowId(category.id),
       valuesDay: getOwnValuesDay(category, item),
       filledFields,
-      currentValues: filledFields.map(({ currentValue }) => currentValue),
       tags,
       tagKeysJson: JSON.stringify([...new Set(tags.map(tag => tag.tagKey))].sort()),
       deletedAt: item.deletedAt,

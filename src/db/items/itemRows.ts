@@ -21,9 +21,11 @@ const ITEM_COLUMNS = [
 ];
 
 function buildItemRow(batchItem: BatchItem): SqlValue[] {
-  const { item, itemRowId, category, categoryRowId, currentValues } = batchItem;
+  const { item, itemRowId, category, categoryRowId, filledFields } = batchItem;
   const title = getItemTitle(category, item);
-  const alertValues = currentValues.filter(value => value.type === 'alertDate');
+  const alertValues = filledFields
+    .map(field => field.currentValue)
+    .filter(value => value.type === 'alertDate');
   return [
     itemRowId,
     item.id,

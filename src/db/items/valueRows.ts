@@ -1,4 +1,5 @@
 import { concatenateArrays, groupBy } from '../../domain/collections';
+import type { Field } from '../../domain/field';
 import type { FieldValue } from '../../domain/fieldValue';
 import { getMatchKey, getSortKey } from '../../domain/valueKeys';
 import type { SqlValue } from '../../services/sqlite';
@@ -14,8 +15,8 @@ const FIELD_VALUE_COLUMNS = [
   'item_id',
   'is_superseded',
   'is_from_entry',
-  'match_key',
-  'sort_key',
+  'match_text',
+  'distinct_sort_key',
   'day',
   ...VALUE_COLUMNS,
   ...ITEM_COPY_COLUMNS,
@@ -67,7 +68,7 @@ function buildValueRowSet(items: readonly BatchItem[]): RowSet {
 
 function buildValueRow(
   item: BatchItem,
-  { field, fieldRowId, ownValue, currentValue }: FilledField,
+  { field, fieldRowId, ownValue, currentValue, matchText }: FilledField,
   value: FieldValue,
 ): SqlValue[] {
   const isOwn = value === ownValue;
@@ -77,12 +78,17 @@ function buildValueRow(
     item.itemRowId,
     isCurrent ? null : 1,
     isOwn ? null : 1,
-    isCurrent ? getMatchKey(value) : null,
-    isCurrent ? getSortKey(field, value) : null,
+    isCurrent ? matchText : null,
+    isCurrent ? getDistinctSortKey(field, value, matchText) : null,
     isOwn && 'scaled' in value ? item.valuesDay : null,
     ...encodeValue(value),
     ...encodeItemCopy(value, item),
   ];
+}
+
+function getDistinctSortKey(field: Field, value: FieldValue, matchText: string | null): SqlValue {
+  const sortKey = getSortKey(field, value);
+  return sortKey === (matchText ?? getMatchKey(value)) ? null : sortKey;
 }
 
 function buildPhotoRowSet(items: readonly BatchItem[]): RowSet {

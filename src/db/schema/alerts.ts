@@ -1,11 +1,13 @@
+import { CASCADE } from './cascade';
+
 export const ALERT_SCHEMA = [
   // uuid is also the notification's id. fire_at is the instant last handed to the system, or null;
   // the due instant is computed from fire_day, so a new alert time or time zone rewrites no row.
   `CREATE TABLE alert (
     id INTEGER PRIMARY KEY,
     uuid TEXT NOT NULL UNIQUE,
-    item_id INTEGER NOT NULL REFERENCES item ON DELETE CASCADE,
-    field_id INTEGER NOT NULL REFERENCES field ON DELETE CASCADE,
+    item_id INTEGER NOT NULL REFERENCES item ${CASCADE},
+    field_id INTEGER NOT NULL REFERENCES field ${CASCADE},
     alert_day TEXT NOT NULL,
     offset_days INTEGER NOT NULL,
     fire_day TEXT NOT NULL,

@@ -1,3 +1,5 @@
+import { CASCADE } from './cascade';
+
 /** value_number is a scaled integer; value_list is a JSON array of tags or alert offsets. */
 const VALUE_COLUMN_DEFINITIONS = `value_text TEXT,
     value_number INTEGER,
@@ -33,19 +35,25 @@ export const ITEM_SCHEMA = [
   // current value, one row has is_from_entry and the own value has is_superseded. An own number has
   // its item's values_day. The key starts with the field, so that a condition scans only its rows.
   `CREATE TABLE field_value (
-    field_id INTEGER NOT NULL REFERENCES field ON DELETE CASCADE,
+    field_id INTEGER NOT NULL REFERENCES field ${CASCADE},
     item_id INTEGER NOT NULL,
     is_superseded INTEGER NOT NULL DEFAULT 0,
     is_from_entry INTEGER NOT NULL DEFAULT 0,
-    match_key ANY,
-    sort_key ANY,
+    match_text TEXT,
+    distinct_sort_key ANY,
     day TEXT,
     ${VALUE_COLUMN_DEFINITIONS},
     ${ITEM_COPY_DEFINITIONS},
     PRIMARY KEY (field_id, item_id, is_superseded)
   ) STRICT, WITHOUT ROWID`,
   `CREATE VIEW own_value AS SELECT * FROM field_value WHERE is_from_entry = 0`,
-  `CREATE VIEW current_value AS SELECT * FROM field_value WHERE is_superseded = 0`,
+  // A key is stored only where it differs: numbers, days and booleans are their own match key, and
+  // most values sort by their match key. A switch or checkbox that is off sorts as empty.
+  `CREATE VIEW current_value AS SELECT *,
+      coalesce(match_text, value_number, value_day, value_bool) AS match_key,
+      coalesce(distinct_sort_key, match_text, value_number, value_day, nullif(value_bool, 0))
+        AS sort_key
+    FROM field_value WHERE is_superseded = 0`,
   // A foreign key on item_id would scan the whole table for each deleted item.
   `CREATE TRIGGER delete_values_of_item AFTER DELETE ON item BEGIN
     DELETE FROM field_value WHERE item_id = OLD.id
@@ -53,8 +61,8 @@ export const ITEM_SCHEMA = [
   END`,
 
   `CREATE TABLE photo (
-    item_id INTEGER NOT NULL REFERENCES item ON DELETE CASCADE,
-    field_id INTEGER NOT NULL REFERENCES field ON DELETE CASCADE,
+    item_id INTEGER NOT NULL REFERENCES item ${CASCADE},
+    field_id INTEGER NOT NULL REFERENCES field ${CASCADE},
     sort_order INTEGER NOT NULL,
     uuid TEXT NOT NULL UNIQUE,
     width INTEGER NOT NULL,
@@ -67,7 +75,7 @@ export const ITEM_SCHEMA = [
   `CREATE TABLE repeat_entry (
     id INTEGER PRIMARY KEY,
     uuid TEXT NOT NULL UNIQUE,
-    item_id INTEGER NOT NULL REFERENCES item ON DELETE CASCADE,
+    item_id INTEGER NOT NULL REFERENCES item ${CASCADE},
     day TEXT NOT NULL,
     created_at INTEGER NOT NULL,
     updated_at INTEGER NOT NULL,
@@ -77,8 +85,8 @@ export const ITEM_SCHEMA = [
 
   // item_id, day and created_at repeat the entry's, so that indexes can cover them.
   `CREATE TABLE repeat_entry_value (
-    entry_id INTEGER NOT NULL REFERENCES repeat_entry ON DELETE CASCADE,
-    field_id INTEGER NOT NULL REFERENCES field ON DELETE CASCADE,
+    entry_id INTEGER NOT NULL REFERENCES repeat_entry ${CASCADE},
+    field_id INTEGER NOT NULL REFERENCES field ${CASCADE},
     item_id INTEGER NOT NULL,
     day TEXT NOT NULL,
     created_at INTEGER NOT NULL,
@@ -93,8 +101,8 @@ export const ITEM_SCHEMA = [
   `CREATE TABLE change_log (
     id INTEGER PRIMARY KEY,
     uuid TEXT NOT NULL UNIQUE,
-    item_id INTEGER NOT NULL REFERENCES item ON DELETE CASCADE,
-    field_id INTEGER NOT NULL REFERENCES field ON DELETE CASCADE,
+    item_id INTEGER NOT NULL REFERENCES item ${CASCADE},
+    field_id INTEGER NOT NULL REFERENCES field ${CASCADE},
     changed_at INTEGER NOT NULL,
     old_value TEXT NOT NULL,
     new_value TEXT NOT NULL,

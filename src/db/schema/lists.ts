@@ -1,3 +1,5 @@
+import { CASCADE } from './cascade';
+
 /** What lists, search and tabs read. These tables are derived whenever an item is written. */
 export const LIST_SCHEMA = [
   `CREATE INDEX item_by_category ON item (category_id, deleted_at)`,
@@ -8,7 +10,7 @@ export const LIST_SCHEMA = [
   `CREATE INDEX item_by_alert_day ON item (alert_day) WHERE deleted_at IS NULL`,
 
   `CREATE TABLE item_search (
-    item_id INTEGER PRIMARY KEY REFERENCES item ON DELETE CASCADE,
+    item_id INTEGER PRIMARY KEY REFERENCES item ${CASCADE},
     character_bits INTEGER NOT NULL,
     pair_bits INTEGER NOT NULL,
     search_text TEXT NOT NULL,
@@ -23,9 +25,9 @@ export const LIST_SCHEMA = [
   ) STRICT, WITHOUT ROWID`,
 
   `CREATE TABLE item_tag (
-    item_id INTEGER NOT NULL REFERENCES item ON DELETE CASCADE,
+    item_id INTEGER NOT NULL REFERENCES item ${CASCADE},
     tag_key TEXT NOT NULL,
-    field_id INTEGER NOT NULL REFERENCES field ON DELETE CASCADE,
+    field_id INTEGER NOT NULL REFERENCES field ${CASCADE},
     PRIMARY KEY (item_id, tag_key, field_id)
   ) STRICT, WITHOUT ROWID`,
   `CREATE TRIGGER increment_tag_use_count AFTER INSERT ON item_tag BEGIN

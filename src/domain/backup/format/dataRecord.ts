@@ -58,7 +58,9 @@ export function decodeRecord(json: unknown): DataRecord {
     case 'customStat':
       return { kind, content: parseWithSchema(statisticRecordSchema, json) };
     case 'item':
-      return { kind, content: decodeItem(parseWithSchema(itemJsonSchema, json)) };
+      // Unlike parsing, validating builds no copy of the item.
+      if (!itemJsonSchema.validate(json)) throw new AppError('backupInvalidRecords');
+      return { kind, content: decodeItem(json) };
   }
 }
 
