@@ -25,5 +25,7 @@ it('trusts a reported dismissal only on iOS', async () => {
     return { success: false, dismissedAction: true };
   });
 
-  await expect(shareSheet.shareFile(FILE)).resolves.toBe(Platform.select({ ios: 'dismissed', android: 'unknown' }));
+  await expect(shareSheet.shareFile(FILE)).resolves.toBe(
+    Platform.select({ ios: 'dismissed', android: 'unknown' }),
+  );
 });
