@@ -204,12 +204,22 @@ describe('the screen', () => {
 
   it('loads again after a failed read', async () => {
     const { services } = await renderApp(await createPurchases([COFFEE]));
-    await injectFault(services, { pattern: /bucketStart/ });
+    await injectFault(services, { pattern: /highSum/ });
     await openTab('Statistics');
 
     await pressButton('Retry');
 
     expect(screen.getByLabelText('US Dollar, $18.00')).toBeOnTheScreen();
+  });
+
+  it('loads the sections below the totals again after a failed read', async () => {
+    const { services } = await renderApp(await createPurchases([COFFEE]));
+    await injectFault(services, { pattern: /FROM custom_statistic/ });
+    await openTab('Statistics');
+
+    await pressButton('Retry');
+
+    expect(screen.getByRole('heading', { name: 'Trend' })).toBeOnTheScreen();
   });
 
   it('computes nothing for a save until its tab is shown again', async () => {
