@@ -102,7 +102,7 @@ export function getDecimalMark(separators: NumberSeparators): DecimalMark {
   return separators.decimalSeparator === ',' ? ',' : '.';
 }
 
-export function splitDecimal(scaled: number | bigint, scale: number): DecimalParts {
+function splitDecimal(scaled: number | bigint, scale: number): DecimalParts {
   const digits = String(scaled)
     .replace('-', '')
     .padStart(scale + 1, '0');

@@ -31,7 +31,7 @@ const changeRecordSchema = z.object({
   newValue: valueJsonSchema.nullable(),
 });
 
-/** Separate from `decodeItem`, because a restore reads each item twice and validates it once. */
+/** Separate from `decodeItem`, because a restore reads a large file twice and validates it once. */
 export const itemJsonSchema = z.compile(
   z.object({
     id: idSchema,

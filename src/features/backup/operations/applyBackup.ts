@@ -19,7 +19,7 @@ import { runWithFreeSpace } from '../../files/operations/storage';
 import type { OperationContext } from '../../operationContext';
 import { discardPhotoFiles } from '../../photos/operations/photoFiles';
 import { cacheSettings } from '../../settings/operations/cacheSettings';
-import { type CheckedBackup, forEachItemBatch } from './checkBackup';
+import { type CheckedBackup, forEachCheckedBatch } from './checkBackup';
 import { runWithInstalledPhotos } from './installPhotos';
 import { openMergeWriter } from './mergeWriter';
 import type { StagedPhotos } from './stagePhotos';
@@ -52,7 +52,7 @@ async function mergeRecords(
   });
   const writer = await openMergeWriter(transaction, backup.definitions, now);
   let completedCount = 0;
-  await forEachItemBatch(context, backup, async items => {
+  await forEachCheckedBatch(context, backup, async items => {
     await writer.mergeItems(damagedIds.size > 0 ? items.map(omitDamagedPhotos) : items);
     completedCount += items.length;
     await reportProgress(task, { completedCount, totalCount: backup.counts.items });

@@ -74,7 +74,7 @@ export async function checkBackup(
   return { ...backup, ...contents, key, dataPath, dataByteCount, itemBatches };
 }
 
-export async function forEachItemBatch(
+export async function forEachCheckedBatch(
   context: OperationContext,
   { dataPath, itemBatches }: CheckedBackup,
   handleBatch: (items: ItemRecord[]) => Promise<void>,
