@@ -8,6 +8,8 @@ function getAllTab(app: Page | FrameLocator) {
 
 async function deleteYogurt(app: Page | FrameLocator) {
   await app.getByRole('button', { name: /^Greek yogurt/ }).click();
+  // Home has a button with the same name.
+  await expect(app.getByRole('heading', { name: 'Greek yogurt' })).toBeVisible();
   await openMenu(app.getByRole('button', { name: 'More' }));
   await app.getByRole('button', { name: 'Delete' }).click();
   await expect(getAllTab(app)).toHaveAccessibleName('All, 57');
