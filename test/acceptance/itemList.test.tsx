@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import * as readItems from '../../src/db/items/readItems';
 import * as itemListRepository from '../../src/db/lists/itemListRepository';
 import { buildField, insertCategory, insertItem } from '../builders';
 import { renderApp } from '../renderApp';
+import { runAndFlush } from '../timers';
 import { openTab, pressButton, pressDialogButton, typeText } from '../userActions';
 import { buildNumberedTitles, createListContext, listCardTitles, scrollToRow } from './listActions';
 
@@ -32,6 +34,20 @@ it('loads the next page before the end of the first', async () => {
   await scrollToRow(44);
 
   expect(listCardTitles()).toContain('Item 51');
+});
+
+it('stays on a screen that was opened while an item was being read', async () => {
+  await renderApp(await createListContext(['Kettle']));
+  let rejectRead;
+  jest
+    .spyOn(readItems, 'listItemDetails')
+    .mockReturnValueOnce(new Promise((_, reject) => (rejectRead = reject)));
+  await pressButton('Kettle');
+  await pressButton('Add item');
+
+  await runAndFlush(() => rejectRead(new Error('disk I/O error')));
+
+  expect(screen.getByRole('button', { name: 'Save' })).toBeOnTheScreen();
 });
 
 it('reads no page for a save while it is hidden', async () => {

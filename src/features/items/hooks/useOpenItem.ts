@@ -13,6 +13,7 @@ export function useOpenItem() {
     Keyboard.dismiss();
     // A failure does not reject here. The screen shows it.
     await dispatch(preloadItemDetail(itemId));
-    navigation.navigate('ItemDetail', { itemId });
+    // The user can have opened another screen during the read.
+    if (navigation.isFocused()) navigation.navigate('ItemDetail', { itemId });
   };
 }
