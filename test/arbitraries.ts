@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { ALERT_OFFSETS_DAYS } from '../src/domain/alert';
 import { addDays } from '../src/domain/calendarDay';
 import { type Category, getRepeatableFields, getTitleField } from '../src/domain/category';
-import { listValueChanges } from '../src/domain/changeLog';
+import { listEntryChanges, listValueChanges } from '../src/domain/changeLog';
 import { MAX_SCALED_VALUE } from '../src/domain/decimal';
 import { canBeRepeatable, type Field, FIELD_TYPES, type FieldType } from '../src/domain/field';
 import type { FieldValue, FieldValues } from '../src/domain/fieldValue';
@@ -107,19 +107,25 @@ export function createItemRecordArbitrary(category: Category): fc.Arbitrary<Item
     .map(({ title, values, createdAt, entries }) => {
       const item = createItem(category.id, { [getTitleField(category).id]: title }, createdAt);
       const editedValues = { ...item.values, ...values };
+      const storedEntries = entries
+        .map(entry => ({
+          ...entry,
+          id: createId(),
+          itemId: item.id,
+          createdAt,
+          updatedAt: createdAt,
+        }))
+        .sort((first, second) => first.day.localeCompare(second.day));
       return {
         ...item,
         values: editedValues,
-        entries: entries
-          .map(entry => ({
-            ...entry,
-            id: createId(),
-            itemId: item.id,
-            createdAt,
-            updatedAt: createdAt,
-          }))
-          .sort((first, second) => first.day.localeCompare(second.day)),
-        changes: listValueChanges(item, editedValues, createdAt),
+        entries: storedEntries,
+        changes: [
+          ...listValueChanges(item, editedValues, createdAt),
+          ...storedEntries.flatMap(entry =>
+            listEntryChanges({ ...entry, note: '' }, entry, createdAt),
+          ),
+        ],
       };
     });
 }

@@ -63,6 +63,7 @@ defineScenes('history entries', { dataset: 'sample' }, async ({ page, t, capture
   await expect(getInput(page, price)).toBeVisible();
   await capture('history-editor-edit');
   await getInput(page, price).fill('2100');
+  await getInput(page, t('history.editor.note')).fill('Bulk order');
   await getButton(page, t('common.save')).click();
   await expect(getRow(page, '2,100.00')).toBeVisible();
   await capture('history-long-figure');

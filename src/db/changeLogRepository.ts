@@ -1,3 +1,4 @@
+import { isEntryPropertyId } from '../domain/history/entryProperties';
 import type { ValueChange } from '../domain/item';
 import type { Executor, Transaction } from './database';
 import { insertRows } from './insertRows';
@@ -19,12 +20,14 @@ type ChangeRow = Omit<ValueChange, 'entry' | 'oldValue' | 'newValue'> & {
   newValue: string;
 };
 
+const FIELD_ID = sql`coalesce(field.uuid, entry_property)`;
+
 /** `clauses` starts with WHERE, and can refer to `change_log`, `item` and `field`. */
 async function selectChanges(executor: Executor, clauses: Sql): Promise<ValueChange[]> {
   const rows = await executor.execute<ChangeRow>(
-    sql`SELECT change_log.uuid AS id, item.uuid AS itemId, field.uuid AS fieldId, entry,
+    sql`SELECT change_log.uuid AS id, item.uuid AS itemId, ${FIELD_ID} AS fieldId, entry,
         old_value AS oldValue, new_value AS newValue, changed_at AS changedAt
-      FROM change_log JOIN item ON item.id = item_id JOIN field ON field.id = field_id
+      FROM change_log JOIN item ON item.id = item_id LEFT JOIN field ON field.id = field_id
       ${clauses}`,
   );
   return rows.map(row => ({
@@ -54,7 +57,7 @@ export function listChangesAfter(
   cursor: ChangeCursor | null,
   limit: number,
 ): Promise<ValueChange[]> {
-  const matchesField = fieldId === null ? sql`TRUE` : sql`field.uuid = ${fieldId}`;
+  const matchesField = fieldId === null ? sql`TRUE` : sql`${FIELD_ID} = ${fieldId}`;
   const isAfterCursor = cursor
     ? sql`(changed_at, change_log.id)
         < (${cursor.changedAt}, ${buildRowIdSql('change_log', cursor.id)})`
@@ -72,9 +75,9 @@ export async function countChangesByField(
   itemId: string,
 ): Promise<Record<string, number>> {
   const rows = await executor.execute<{ fieldId: string; count: number }>(
-    sql`SELECT field.uuid AS fieldId, COUNT(*) AS count
-      FROM change_log CROSS JOIN field ON field.id = field_id
-      WHERE item_id = ${buildRowIdSql('item', itemId)} GROUP BY field_id`,
+    sql`SELECT ${FIELD_ID} AS fieldId, COUNT(*) AS count
+      FROM change_log LEFT JOIN field ON field.id = field_id
+      WHERE item_id = ${buildRowIdSql('item', itemId)} GROUP BY field_id, entry_property`,
   );
   return Object.fromEntries(rows.map(row => [row.fieldId, row.count]));
 }
@@ -93,11 +96,22 @@ export function insertChangeRows(
 ): Promise<void> {
   return insertRows(transaction, {
     table: 'change_log',
-    columns: ['uuid', 'item_id', 'field_id', 'entry', 'old_value', 'new_value', 'changed_at'],
+    columns: [
+      'uuid',
+      'item_id',
+      'field_id',
+      'entry_property',
+      'entry',
+      'old_value',
+      'new_value',
+      'changed_at',
+    ],
     rows: changes.map(change => [
       change.id,
       getItem(change.itemId).itemRowId,
-      getFieldRowId(change.fieldId),
+      ...(isEntryPropertyId(change.fieldId)
+        ? [null, change.fieldId]
+        : [getFieldRowId(change.fieldId), null]),
       change.entry ? JSON.stringify(change.entry) : null,
       JSON.stringify(change.oldValue),
       JSON.stringify(change.newValue),

@@ -1,4 +1,6 @@
 import { areValuesEqual, type FieldValue, type FieldValues } from './fieldValue';
+import type { EntryContent } from './history/entryContent';
+import { toLoggedValues } from './history/entryProperties';
 import { createId } from './id';
 import type { Item, RepeatEntry, ValueChange } from './item';
 
@@ -20,13 +22,19 @@ export function listValueChanges(
     }));
 }
 
-/** Returns one change for each field whose value in `oldValues` differs from the entry's. */
+/** Returns one change for each value, date or note that differs between the two versions. */
 export function listEntryChanges(
-  oldValues: FieldValues,
-  { id, itemId, day, values }: RepeatEntry,
+  oldContent: EntryContent,
+  newEntry: RepeatEntry,
   now: number,
 ): ValueChange[] {
-  const changes = listValueChanges({ id: itemId, values: oldValues }, values, now);
+  const { id, itemId, day } = newEntry;
+  const oldValues = toLoggedValues(oldContent);
+  const changes = listValueChanges(
+    { id: itemId, values: oldValues },
+    toLoggedValues(newEntry),
+    now,
+  );
   return changes.map(change => ({ ...change, entry: { id, day } }));
 }
 

@@ -35,6 +35,7 @@ export interface ValueChange {
   itemId: string;
   /** Absent if one of the item's own values changed. The entry can have been deleted since. */
   entry?: Pick<RepeatEntry, 'id' | 'day'>;
+  /** With `entry`, it can also be one of `ENTRY_PROPERTY_IDS`. */
   fieldId: string;
   oldValue: FieldValue | null;
   newValue: FieldValue | null;

@@ -14,7 +14,7 @@ import {
 } from '../builders';
 import { createTestContext } from '../createTestContext';
 import { renderApp } from '../renderApp';
-import { openTab, pressButton, typeText } from '../userActions';
+import { openTab, pickDate, pressButton, typeText } from '../userActions';
 import { renderItemDetail } from './itemActions';
 
 const price = buildField('Price', 'amount');
@@ -137,6 +137,31 @@ describe('an edited entry', () => {
       values: { [price.id]: buildAmount(16) },
       entries: [{ values: { [price.id]: buildAmount(21) } }],
     });
+  });
+
+  it('gets its old note back from the change log', async () => {
+    const { readRecord } = await renderEditedEntry();
+    await pressButton('Changes');
+    await pressButton(/^Note \(Jan 5, 2027 entry\), From Sale to Typo/);
+
+    await pressButton('Restore this value');
+
+    expect((await readRecord()).entries).toMatchObject([
+      { values: { [price.id]: buildAmount(12) }, note: 'Sale' },
+    ]);
+  });
+
+  it('gets its old date back from the change log', async () => {
+    const { readRecord } = await renderEditedEntry();
+    await pressButton(/^Jan 5, 2027/);
+    await pickDate(/^Date/, '2027-01-07');
+    await pressButton('Save');
+    await pressButton('Changes');
+    await pressButton(/^Entry date, From Jan 5, 2027 to Jan 7, 2027/);
+
+    await pressButton('Restore this value');
+
+    expect((await readRecord()).entries).toMatchObject([{ day: '2027-01-05' }]);
   });
 
   it('has no value to restore once it is deleted', async () => {

@@ -1,6 +1,7 @@
 import type { BackupScope } from '../../src/domain/backup/backupScope';
 import { getRequired, indexById } from '../../src/domain/collections';
 import { areValuesEqual, type FieldValue, listPhotos } from '../../src/domain/fieldValue';
+import { toLoggedValues } from '../../src/domain/history/entryProperties';
 import type { ItemRecord } from '../../src/domain/item';
 import { exportBytes, restoreBytes } from '../backup/backupSteps';
 import { exportText, importPlan, planText } from '../csv/csvSteps';
@@ -38,7 +39,7 @@ export async function replaceWithRandomBackup({ context, random, backups }: Step
 }
 
 function listValues({ values, entries }: ItemRecord): FieldValue[] {
-  return [values, ...entries.map(entry => entry.values)].flatMap(Object.values);
+  return [values, ...entries.map(toLoggedValues)].flatMap(Object.values);
 }
 
 /** Returns the photos and values of `oldItem` that are neither in `newItem` nor in its change log. */

@@ -1,6 +1,10 @@
 import { getCategoryById } from '../../src/domain/category';
 import { getRequired, indexById } from '../../src/domain/collections';
 import { listEntryFields, pickValues } from '../../src/domain/history/entryContent';
+import {
+  createEntryDateField,
+  createEntryNoteField,
+} from '../../src/domain/history/entryProperties';
 import { isRestorableValue } from '../../src/domain/history/restorableValue';
 import { deleteEntry } from '../../src/features/history/operations/deleteEntry';
 import { restoreEntry } from '../../src/features/history/operations/restoreEntry';
@@ -62,7 +66,8 @@ export async function restoreRandomEntryValue(step: Step) {
   if (!change?.entry) return;
   const { categoryId, entry, fieldId, oldValue: value } = change;
   const category = getCategoryById(state.categories, categoryId);
-  if (isRestorableValue(category, getRequired(indexById(category.fields), fieldId), value)) {
+  const fields = [...category.fields, createEntryDateField('Date'), createEntryNoteField('Note')];
+  if (isRestorableValue(category, getRequired(indexById(fields), fieldId), value)) {
     await setEntryValue(context, { entryId: entry.id, fieldId, value });
   }
 }

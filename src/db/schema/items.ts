@@ -97,16 +97,18 @@ export const ITEM_SCHEMA = [
   `CREATE INDEX repeat_entry_value_by_item ON repeat_entry_value
     (item_id, field_id, day, created_at, entry_id, value_currency, value_number)`,
 
-  // entry is JSON with the id and day of the edited entry, which the row outlives.
+  // entry is JSON with the id and day of the edited entry, which the row outlives. A change to the
+  // entry's date or note has an entry_property instead of a field_id.
   `CREATE TABLE change_log (
     id INTEGER PRIMARY KEY,
     uuid TEXT NOT NULL UNIQUE,
     item_id INTEGER NOT NULL REFERENCES item ${CASCADE},
-    field_id INTEGER NOT NULL REFERENCES field ${CASCADE},
+    field_id INTEGER REFERENCES field ${CASCADE},
     changed_at INTEGER NOT NULL,
     old_value TEXT NOT NULL,
     new_value TEXT NOT NULL,
-    entry TEXT
+    entry TEXT,
+    entry_property TEXT
   ) STRICT`,
   `CREATE INDEX change_log_by_item ON change_log (item_id, changed_at)`,
 ];

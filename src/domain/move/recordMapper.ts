@@ -2,6 +2,7 @@ import { getTitleField } from '../category';
 import type { Field } from '../field';
 import { getChoices } from '../fieldEdit';
 import type { FieldValue, FieldValues } from '../fieldValue';
+import { isEntryPropertyId } from '../history/entryProperties';
 import type { ItemRecord, ValueChange } from '../item';
 import { getNameKey } from '../text';
 import { type FieldMapping, getTargetFields, type MovePlan } from './planMove';
@@ -71,6 +72,7 @@ function mapValues(values: FieldValues, mappers: ValueMappers): FieldValues {
 }
 
 function mapChange(change: ValueChange, mappers: ValueMappers): ValueChange | undefined {
+  if (isEntryPropertyId(change.fieldId)) return change;
   const mapper = mappers.get(change.fieldId);
   return (
     mapper && {

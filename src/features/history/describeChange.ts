@@ -1,20 +1,31 @@
 import type { TFunction } from 'i18next';
 
+import type { Category } from '../../domain/category';
 import { diffPhotos } from '../../domain/changeLog';
 import type { Field } from '../../domain/field';
 import type { FieldValue } from '../../domain/fieldValue';
+import { createEntryDateField, createEntryNoteField } from '../../domain/history/entryProperties';
 import type { ValueChange } from '../../domain/item';
 import { buildExcerpt } from '../../domain/snippet';
 import type { Localization } from '../../i18n/createLocalization';
 import { describeAlertOffsets } from '../../i18n/describeAlertOffsets';
 
-/** Names the field, and the entry if the change was to an entry's value. */
+/** Returns every field that a change to an item of `category` can refer to. */
+export function listLoggedFields(t: TFunction, category: Category): Field[] {
+  return [
+    ...category.fields,
+    createEntryDateField(t('history.changes.entryDate')),
+    createEntryNoteField(t('history.editor.note')),
+  ];
+}
+
+/** Names the field, and the entry if the change was to an entry's value or note. */
 export function describeChangeTarget(
   { label }: Field,
-  { entry }: ValueChange,
+  { entry, fieldId }: ValueChange,
   { t, formatters }: Pick<Localization, 't' | 'formatters'>,
 ): string {
-  return entry
+  return entry && fieldId !== 'entryDate'
     ? t('history.changes.entryField', { label, day: formatters.formatDay(entry.day) })
     : label;
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { calendarDaySchema } from '../../calendarDay';
+import { ENTRY_PROPERTY_IDS } from '../../history/entryProperties';
 import { idSchema } from '../../id';
 import type { ItemRecord } from '../../item';
 import { dateTimeTextSchema, encodeDateTime } from './primitives';
@@ -25,7 +26,7 @@ const entryRecordSchema = z.object({
 const changeRecordSchema = z.object({
   id: idSchema,
   repeatEntry: z.object({ id: idSchema, date: calendarDaySchema }).optional(),
-  fieldId: idSchema,
+  fieldId: z.union([idSchema, z.literal(ENTRY_PROPERTY_IDS)]),
   changedAt: dateTimeTextSchema,
   oldValue: valueJsonSchema.nullable(),
   newValue: valueJsonSchema.nullable(),

@@ -1,6 +1,7 @@
 import { type Category, getTitleField } from '../../category';
 import { AppError } from '../../errors';
 import { type FieldValues, listPhotos } from '../../fieldValue';
+import { isEntryPropertyId } from '../../history/entryProperties';
 import type { ItemRecord } from '../../item';
 import { normalizeTags } from '../../tags';
 import { getNameKey } from '../../text';
@@ -61,8 +62,10 @@ function assertValidItem(category: Category, item: ItemRecord): void {
   }
   for (const change of item.changes) {
     assertRule(
-      category.fields.some(field => field.id === change.fieldId),
-      'A change must refer to a field of its category',
+      isEntryPropertyId(change.fieldId)
+        ? change.entry !== undefined
+        : category.fields.some(field => field.id === change.fieldId),
+      'A change must refer to a field of its category or to a property of an entry',
     );
   }
 }

@@ -148,6 +148,16 @@ describe('history', () => {
     });
   });
 
+  it('logs the date and note of an entry that it overwrites', () => {
+    const local = buildVersion({}, { entries: [{ day: '2027-01-01', values: {}, note: 'Gift' }] });
+    const entry = { ...local.entries[0], day: '2027-01-02', note: '', updatedAt: LATER };
+
+    expect(mergeVersions(local, { ...local, entries: [entry] }).item.changes).toMatchObject([
+      { fieldId: 'entryDate', oldValue: { day: '2027-01-01' }, newValue: { day: '2027-01-02' } },
+      { fieldId: 'entryNote', oldValue: { text: 'Gift' }, newValue: null },
+    ]);
+  });
+
   it('keeps a newer local entry of an older local item', () => {
     const incoming = buildVersion(
       {},

@@ -1,6 +1,7 @@
 import { listEntryChanges, listValueChanges } from '../../changeLog';
 import { getRequired, indexById } from '../../collections';
 import { areValuesEqual } from '../../fieldValue';
+import { isEntryPropertyId } from '../../history/entryProperties';
 import type { ItemRecord, RepeatEntry, ValueChange } from '../../item';
 import type { CategoryMerge, FieldMapper } from './categoryMerge';
 import { mapValues, type MergeTarget, mergeValues, type NewerSide } from './mergeValues';
@@ -11,6 +12,7 @@ function mapEntry(entry: RepeatEntry, mapper: FieldMapper): RepeatEntry {
 }
 
 function mapChange(change: ValueChange, mapper: FieldMapper): ValueChange {
+  if (isEntryPropertyId(change.fieldId)) return change;
   return { ...change, fieldId: mapper.mapFieldId(change.fieldId) };
 }
 
@@ -62,7 +64,7 @@ function uniteChanges(local: ItemRecord, incoming: ItemRecord, { mappers }: Merg
   });
 }
 
-/** Compares the item's own values, and the values of each entry that it has locally. */
+/** Compares the item's own values, and the content of each entry that it has locally. */
 function listMergeChanges(
   local: ItemRecord,
   merged: ItemRecord,
@@ -73,8 +75,8 @@ function listMergeChanges(
   const mergedEntries = indexById(merged.entries);
   return [
     ...listValueChanges(localItem, merged.values, now),
-    ...local.entries.flatMap(({ id, values }) =>
-      listEntryChanges(mapValues(values, localMapper), getRequired(mergedEntries, id), now),
+    ...local.entries.flatMap(entry =>
+      listEntryChanges(mapEntry(entry, localMapper), getRequired(mergedEntries, entry.id), now),
     ),
   ];
 }

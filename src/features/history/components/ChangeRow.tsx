@@ -11,6 +11,7 @@ import {
   describeChangeTarget,
   describePhotoChange,
   isPhotoChange,
+  listLoggedFields,
   summarizeChange,
 } from '../describeChange';
 
@@ -29,7 +30,7 @@ export function ChangeRow({ category, change, onPress }: ChangeRowProps) {
   const { t } = useTranslation();
   const formatters = useFormatters();
   // After the item is moved, the category and the changes can be one query apart.
-  const field = category.fields.find(({ id }) => id === change.fieldId);
+  const field = listLoggedFields(t, category).find(({ id }) => id === change.fieldId);
   if (!field) return null;
 
   const time = formatters.formatDateTime(change.changedAt);

@@ -10,6 +10,7 @@ import { Sheet } from '../../../components/screens/Sheet';
 import { useSheet } from '../../../components/screens/useSheet';
 import { hasErrorCode } from '../../../domain/errors';
 import { areValuesEqual, type FieldValue } from '../../../domain/fieldValue';
+import { toLoggedValues } from '../../../domain/history/entryProperties';
 import { isRestorableValue } from '../../../domain/history/restorableValue';
 import { useFormatters } from '../../../i18n/useFormatters';
 import type { LoadedItem } from '../../items/components/ItemLoader';
@@ -30,7 +31,7 @@ export function ChangeSheet({ item, category, field, change, onClose }: ChangeSh
   const { data, error } = useGetEntryQuery(change.entry?.id ?? skipToken);
   // A failed refetch keeps the data of an entry that has been deleted since.
   const entry = error ? undefined : data;
-  const storedValues = change.entry ? entry?.values : item.values;
+  const storedValues = change.entry ? entry && toLoggedValues(entry) : item.values;
   const restoreValue = useRestoreValue(item, category, entry);
 
   function renderValue(label: string, value: FieldValue | null) {

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFieldForm } from '../../../components/fields/useFieldForm';
-import { type Category, createField } from '../../../domain/category';
-import { type Field, getDefaultConfiguration } from '../../../domain/field';
+import type { Category } from '../../../domain/category';
+import type { Field } from '../../../domain/field';
 import { type FieldValue, type FieldValues, replaceValue } from '../../../domain/fieldValue';
 import {
   createAmountDrafts,
@@ -11,6 +11,7 @@ import {
   pickValues,
   validateEntryValue,
 } from '../../../domain/history/entryContent';
+import { createEntryNoteField } from '../../../domain/history/entryProperties';
 import type { ItemDetail, RepeatEntry } from '../../../domain/item';
 import { validateItemValue } from '../../../domain/validateValue';
 import { useToday } from '../../../store/useToday';
@@ -23,9 +24,7 @@ export function useEntryForm(item: ItemDetail, category: Category, entry?: Repea
   const [initialDay] = useState(entry?.day ?? today);
   const [day, setDay] = useState(initialDay);
   // As a text field, the note has the same length limit and inline error as any other text.
-  const [noteField] = useState(() =>
-    createField(t('history.editor.note'), getDefaultConfiguration('text'), item.updatedAt),
-  );
+  const [noteField] = useState(() => createEntryNoteField(t('history.editor.note')));
 
   const entryValues = entry?.values ?? {};
   const valueFields = listEntryFields(category, entryValues);

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSnackbar } from '../../../components/overlays/useSnackbar';
 import type { Category } from '../../../domain/category';
 import type { Field } from '../../../domain/field';
+import { toLoggedValues } from '../../../domain/history/entryProperties';
 import { isRestorableValue, type RestorableValue } from '../../../domain/history/restorableValue';
 import type { Item, RepeatEntry } from '../../../domain/item';
 import { useSetItemValueMutation } from '../../items/api';
@@ -20,7 +21,7 @@ export function useRestoreValue(item: Item, category: Category, entry?: RepeatEn
       entry
         ? setEntryValue({ entryId: entry.id, fieldId: field.id, value }).unwrap()
         : setItemValue({ itemId: item.id, fieldId: field.id, value }).unwrap();
-    const replacedValue = (entry ?? item).values[field.id] ?? null;
+    const replacedValue = (entry ? toLoggedValues(entry) : item.values)[field.id] ?? null;
     // An empty value cannot be set again if its field has become required.
     const undoAction = isRestorableValue(category, field, replacedValue)
       ? { label: t('common.undo'), onPress: () => setValue(replacedValue) }

@@ -18,7 +18,7 @@ export async function applyEntryEdits(
   now: number,
 ): Promise<void> {
   const versions = edits.map(({ entry, content }) => ({
-    oldValues: entry.values,
+    oldEntry: entry,
     newEntry: { ...entry, ...content, updatedAt: now },
   }));
   await writeEntries(
@@ -27,6 +27,6 @@ export async function applyEntryEdits(
   );
   await insertChanges(
     transaction,
-    versions.flatMap(({ oldValues, newEntry }) => listEntryChanges(oldValues, newEntry, now)),
+    versions.flatMap(({ oldEntry, newEntry }) => listEntryChanges(oldEntry, newEntry, now)),
   );
 }

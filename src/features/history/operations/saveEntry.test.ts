@@ -85,11 +85,11 @@ it('edits an entry and keeps its creation time', async () => {
 it('logs the changed value of an edited entry', async () => {
   const { item, saveValues, readRecord } = await createFixture();
 
-  await saveValues({ Price: 6 }, { entryId: item.entries[0].id });
+  await saveValues({ Price: 6 }, { entryId: item.entries[0].id, day: '2027-01-05' });
 
   expect((await readRecord()).changes).toMatchObject([
     {
-      entry: { id: item.entries[0].id, day: '2027-01-08' },
+      entry: { id: item.entries[0].id, day: '2027-01-05' },
       fieldId: price.id,
       oldValue: { scaled: 500 },
       newValue: { scaled: 600 },
@@ -98,10 +98,21 @@ it('logs the changed value of an edited entry', async () => {
   ]);
 });
 
-it('logs nothing for the unchanged value of an edited entry', async () => {
+it('logs the changed date and note of an edited entry', async () => {
   const { item, saveValues, readRecord } = await createFixture();
 
   await saveValues({ Price: 5 }, { entryId: item.entries[0].id, note: 'On sale' });
+
+  expect((await readRecord()).changes).toMatchObject([
+    { fieldId: 'entryDate', oldValue: { day: '2027-01-05' }, newValue: { day: '2027-01-08' } },
+    { fieldId: 'entryNote', oldValue: null, newValue: { text: 'On sale' } },
+  ]);
+});
+
+it('logs nothing for an unchanged entry', async () => {
+  const { item, saveValues, readRecord } = await createFixture();
+
+  await saveValues({ Price: 5 }, { entryId: item.entries[0].id, day: '2027-01-05' });
 
   expect((await readRecord()).changes).toEqual([]);
 });

@@ -2,6 +2,7 @@ import { getCategory } from '../../../db/categoryRepository';
 import { getEntry } from '../../../db/entryRepository';
 import { getItem } from '../../../db/items/readItems';
 import { replaceValue } from '../../../domain/fieldValue';
+import { fromLoggedValues, toLoggedValues } from '../../../domain/history/entryProperties';
 import {
   assertRestorableValue,
   type RestorableValue,
@@ -26,7 +27,7 @@ export function setEntryValue(
     const item = await getItem(transaction, entry.itemId);
     assertRestorableValue(await getCategory(transaction, item.categoryId), fieldId, value);
 
-    const content = { values: replaceValue(entry.values, fieldId, value) };
+    const content = fromLoggedValues(replaceValue(toLoggedValues(entry), fieldId, value));
     await applyEntryEdits(transaction, [{ entry, content }], now);
     await markItemUpdated(transaction, item, now);
   });

@@ -38,7 +38,7 @@ async function arrangeMove(sourceFields, targetFields) {
 /** Returns everything that the user can see of the items, with labels instead of field ids. */
 async function readLabeledRecords(database, categoryId, itemIds) {
   const { fields } = await getCategory(database, categoryId);
-  const getLabel = fieldId => fields.find(({ id }) => id === fieldId).label;
+  const getLabel = fieldId => fields.find(({ id }) => id === fieldId)?.label ?? fieldId;
   const labelValues = values =>
     Object.fromEntries(Object.entries(values).map(([id, value]) => [getLabel(id), value]));
   const omitOffValues = values =>

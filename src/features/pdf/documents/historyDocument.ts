@@ -17,6 +17,7 @@ import {
   describeLoggedValue,
   describePhotoChange,
   isPhotoChange,
+  listLoggedFields,
 } from '../../history/describeChange';
 import { describeFigure } from '../../history/describeEntry';
 import {
@@ -145,7 +146,7 @@ function renderChanges(
   const { t } = localization;
   if (record.changes.length === 0) return renderMessage(t('history.changes.emptyTitle'));
 
-  const fieldsById = indexById(category.fields);
+  const fieldsById = indexById(listLoggedFields(t, category));
   const rows = record.changes
     .map(change => describeChange(change, getRequired(fieldsById, change.fieldId), localization))
     .reverse();
