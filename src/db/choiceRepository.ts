@@ -1,4 +1,4 @@
-import type { ChoiceRename } from '../domain/choices';
+import type { FieldRenames } from '../domain/choices';
 import { type Executor, selectCount, type Transaction } from './database';
 import { buildFieldRowsSql } from './fieldRepository';
 import { buildListSql, sql } from './sql';
@@ -22,23 +22,12 @@ export function countItemsWithChoices(
  */
 export async function renameStoredChoices(
   transaction: Transaction,
-  fieldId: string,
-  renames: readonly ChoiceRename[],
-  now: number,
+  { fieldId, renames }: FieldRenames,
 ): Promise<void> {
   const isFieldRow = buildFieldRowsSql(fieldId);
-  const isRenamed = sql`value_text IN ${buildListSql(renames.map(rename => rename.from))}`;
   const renameTable = sql`(SELECT value ->> 'from' AS old_text, value ->> 'to' AS new_text
     FROM json_each(${JSON.stringify(renames)}))`;
 
-  await transaction.execute(
-    sql`UPDATE item SET updated_at = ${now}
-      WHERE id IN (SELECT item_id FROM own_value WHERE ${isFieldRow} AND ${isRenamed})`,
-  );
-  await transaction.execute(
-    sql`UPDATE repeat_entry SET updated_at = ${now}
-      WHERE id IN (SELECT entry_id FROM repeat_entry_value WHERE ${isFieldRow} AND ${isRenamed})`,
-  );
   for (const table of [sql`field_value`, sql`repeat_entry_value`]) {
     await transaction.execute(
       sql`UPDATE ${table} SET value_text = new_text

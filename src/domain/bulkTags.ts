@@ -5,6 +5,7 @@ import type { Field } from './field';
 import { type FieldValues, replaceValue } from './fieldValue';
 import { MAX_FIELD_COUNT, MAX_LABEL_LENGTH, MAX_TAG_COUNT } from './limits';
 import { normalizeTags } from './tags';
+import { getUpdateTime } from './updateTime';
 import { validateValue } from './validateValue';
 
 /** Prefers a field that does not repeat, because there no later entry can supersede the tag. */
@@ -26,7 +27,7 @@ export function addTagsField(category: Category, label: string, now: number): Ca
     'label',
     MAX_LABEL_LENGTH,
   );
-  return { ...category, fields, updatedAt: now };
+  return { ...category, fields, updatedAt: getUpdateTime(category, now) };
 }
 
 /** Returns a copy of `values` in which `field` also has `newTags`. */

@@ -2,6 +2,7 @@ import { type Category, getRepeatableFields, isStatisticsDateField } from './cat
 import type { CategoryEdit } from './categoryEdit';
 import { indexById } from './collections';
 import type { Field } from './field';
+import { getUpdateTime } from './updateTime';
 
 /** Covers what a field's `updatedAt` dates. */
 function serializeField(field: Field): string {
@@ -40,9 +41,9 @@ export function setUpdateTimes(
   return {
     ...newCategory,
     fields: newCategory.fields.map(field =>
-      changedFields.includes(field) ? { ...field, updatedAt: now } : field,
+      changedFields.includes(field) ? { ...field, updatedAt: getUpdateTime(field, now) } : field,
     ),
-    updatedAt: isChanged ? now : oldCategory.updatedAt,
+    updatedAt: isChanged ? getUpdateTime(oldCategory, now) : oldCategory.updatedAt,
   };
 }
 

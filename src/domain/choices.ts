@@ -1,5 +1,7 @@
 import type { Condition } from './condition';
+import type { FieldValue } from './fieldValue';
 import { MAX_CHOICE_COUNT, MAX_LABEL_LENGTH } from './limits';
+import type { SavedTab } from './savedTab';
 import { validateUniqueText } from './uniqueText';
 import type { ValidationIssue } from './validation';
 
@@ -7,6 +9,11 @@ import type { ValidationIssue } from './validation';
 export interface ChoiceRename {
   from: string;
   to: string;
+}
+
+export interface FieldRenames {
+  fieldId: string;
+  renames: readonly ChoiceRename[];
 }
 
 /** Validates `text` as one more choice beside `otherChoices`. */
@@ -41,16 +48,26 @@ export function listMovedChoices(
   );
 }
 
-/** Returns `condition` itself unless it selects a renamed choice of the field. */
-export function renameConditionChoice(
-  condition: Condition,
-  fieldId: string,
-  renames: readonly ChoiceRename[],
-): Condition {
-  if (condition.operator !== 'equals' || condition.fieldId !== fieldId) {
-    return condition;
-  }
-  const { value } = condition;
-  const rename = value.type === 'dropdown' && renames.find(({ from }) => from === value.text);
-  return rename ? { ...condition, value: { type: 'dropdown', text: rename.to } } : condition;
+export function applyRenames(choice: string, renames: readonly ChoiceRename[]): string {
+  return renames.find(({ from }) => from === choice)?.to ?? choice;
+}
+
+/** Returns `value` itself unless it is a renamed choice. */
+export function renameValue(value: FieldValue, renames: readonly ChoiceRename[]): FieldValue {
+  if (value.type !== 'dropdown') return value;
+  const text = applyRenames(value.text, renames);
+  return text === value.text ? value : { ...value, text };
+}
+
+function renameCondition(condition: Condition, { fieldId, renames }: FieldRenames): Condition {
+  if (condition.operator !== 'equals' || condition.fieldId !== fieldId) return condition;
+  const value = renameValue(condition.value, renames);
+  return value === condition.value ? condition : { ...condition, value };
+}
+
+/** Returns `tab` itself unless it selects a renamed choice. */
+export function renameTabChoices(tab: SavedTab, fieldRenames: FieldRenames): SavedTab {
+  const conditions = tab.conditions.map(condition => renameCondition(condition, fieldRenames));
+  const isUnchanged = conditions.every((condition, index) => condition === tab.conditions[index]);
+  return isUnchanged ? tab : { ...tab, conditions };
 }

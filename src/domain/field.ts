@@ -28,6 +28,15 @@ const labelSchema = createTextSchema(MAX_LABEL_LENGTH).min(1);
 /** Checks only the form, so that stored amounts stay readable after ISO 4217 withdraws a code. */
 export const currencySchema = z.string().regex(/^[A-Z]{3}$/);
 
+/** What one save did to a dropdown's choices. The renames apply at once, before the removals. */
+export const choiceEditSchema = z.object({
+  id: idSchema,
+  renames: z.array(z.object({ from: labelSchema, to: labelSchema })),
+  removedChoices: z.array(labelSchema),
+});
+
+export type ChoiceEdit = z.infer<typeof choiceEditSchema>;
+
 function createFieldSchema<Type extends FieldType, Options extends z.ZodRawShape>(
   type: Type,
   options: Options,
@@ -56,7 +65,11 @@ export const fieldSchema = z.discriminatedUnion('type', [
   createFieldSchema('email', {}),
   createFieldSchema('url', {}),
   createFieldSchema('photo', { maxPhotos: z.int().min(1).max(MAX_PHOTO_COUNT) }),
-  createFieldSchema('dropdown', { choices: z.array(labelSchema).max(MAX_CHOICE_COUNT) }),
+  createFieldSchema('dropdown', {
+    choices: z.array(labelSchema).max(MAX_CHOICE_COUNT),
+    /** Oldest first. Merge replays those that the other device lacks. */
+    choiceEdits: z.array(choiceEditSchema).optional(),
+  }),
   createFieldSchema('switch', {}),
   createFieldSchema('checkbox', {}),
 ]);

@@ -59,7 +59,10 @@ export function getChoices(field: Field): string[] {
 }
 
 export function setChoices(edit: FieldEdit, choices: string[]): FieldEdit {
-  return { ...edit, field: { ...edit.field, type: 'dropdown', options: { choices } } };
+  const { field } = edit;
+  return field.type === 'dropdown'
+    ? { ...edit, field: { ...field, options: { ...field.options, choices } } }
+    : edit;
 }
 
 export function renameChoice(edit: FieldEdit, rename: ChoiceRename): FieldEdit {

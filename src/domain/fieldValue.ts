@@ -67,7 +67,8 @@ export function areValuesEqual(
   );
 }
 
-function listValueParts(value: FieldValue): (string | number | boolean)[] {
+/** Returns what distinguishes `value` from the other values of its type. */
+export function listValueParts(value: FieldValue): (string | number | boolean)[] {
   switch (value.type) {
     case 'text':
     case 'phone':

@@ -1,4 +1,5 @@
 import type { BackupScope } from '../../src/domain/backup/backupScope';
+import { listMissingRenames, renameItemChoices } from '../../src/domain/backup/merge/mergeChoices';
 import { getRequired, indexById } from '../../src/domain/collections';
 import { areValuesEqual, type FieldValue, listPhotos } from '../../src/domain/fieldValue';
 import { toLoggedValues } from '../../src/domain/history/entryProperties';
@@ -61,7 +62,9 @@ export async function mergeRandomBackup({ context, random, state, backups }: Ste
 
   return async (newState: StoredState) => {
     const newItems = indexById(newState.items);
-    expect(state.items.flatMap(item => listLostData(item, getRequired(newItems, item.id)))).toEqual(
+    const renames = listMissingRenames(state.categories, newState.categories);
+    const oldItems = state.items.map(item => renames.reduce(renameItemChoices, item));
+    expect(oldItems.flatMap(item => listLostData(item, getRequired(newItems, item.id)))).toEqual(
       [],
     );
     await restoreBytes(context, bytes, { mode: 'merge' });

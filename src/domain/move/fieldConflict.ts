@@ -7,19 +7,9 @@ import { listMissingChoices, type MoveTarget } from './moveTarget';
 /** A reason why data would not keep its meaning, or not fit, in a field of the same type. */
 export type FieldConflict = 'choiceLimit' | 'unit' | 'totals' | 'currentValue';
 
-export function listFieldConflicts(
-  source: SourceField,
-  targetField: Field,
-  target: MoveTarget,
-): FieldConflict[] {
-  const { field } = source;
+/** Returns the conflicts that follow from the two fields' options alone. */
+export function listMeaningConflicts(field: Field, targetField: Field): FieldConflict[] {
   const conflicts: FieldConflict[] = [];
-  if (
-    getChoices(targetField).length + listMissingChoices(source, targetField).length >
-    MAX_CHOICE_COUNT
-  ) {
-    conflicts.push('choiceLimit');
-  }
   // Units are compared exactly, since their case can matter, as in mW and MW.
   if (
     field.type === 'number' &&
@@ -35,6 +25,22 @@ export function listFieldConflicts(
   ) {
     conflicts.push('totals');
   }
+  return conflicts;
+}
+
+export function listFieldConflicts(
+  source: SourceField,
+  targetField: Field,
+  target: MoveTarget,
+): FieldConflict[] {
+  const conflicts: FieldConflict[] = [];
+  if (
+    getChoices(targetField).length + listMissingChoices(source, targetField).length >
+    MAX_CHOICE_COUNT
+  ) {
+    conflicts.push('choiceLimit');
+  }
+  conflicts.push(...listMeaningConflicts(source.field, targetField));
   if (activatesEntryValues(source, targetField, target)) {
     conflicts.push('currentValue');
   }

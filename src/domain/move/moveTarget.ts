@@ -1,8 +1,8 @@
 import { renameConflicts } from '../backup/merge/renameConflicts';
 import { type Category, isStatisticsDateField } from '../category';
+import { deriveFieldId } from '../deriveFieldId';
 import type { Field } from '../field';
 import { getChoices } from '../fieldEdit';
-import { createId } from '../id';
 import { MAX_LABEL_LENGTH } from '../limits';
 import { getNameKey } from '../text';
 import type { SourceField } from './moveInventory';
@@ -26,7 +26,7 @@ export function enableEntries(category: Category): Category {
 export function copyField(field: Field, category: Category): Field {
   const copy = {
     ...field,
-    id: createId(),
+    id: deriveFieldId(field, category, category.fields),
     isRequired: false,
     isShownOnCard: false,
     isRepeatable: field.isRepeatable && category.isRepeatable,
@@ -75,7 +75,7 @@ function widenField(targetField: Field, source: SourceField): Field {
   switch (field.type) {
     case 'dropdown': {
       const choices = [...field.options.choices, ...listMissingChoices(source, field)];
-      return { ...field, options: { choices } };
+      return { ...field, options: { ...field.options, choices } };
     }
     case 'photo': {
       const maxPhotos = Math.max(field.options.maxPhotos, source.content.maxPhotoCount);

@@ -5,6 +5,7 @@ import type { FieldValue, FieldValues } from '../fieldValue';
 import { isEntryPropertyId } from '../history/entryProperties';
 import type { ItemRecord, ValueChange } from '../item';
 import { getNameKey } from '../text';
+import { getUpdateTime } from '../updateTime';
 import { type FieldMapping, getTargetFields, type MovePlan } from './planMove';
 
 interface ValueMapper {
@@ -27,7 +28,7 @@ export function createRecordMapper(
     values: mapValues(record.values, mappers),
     entries: record.entries.map(entry => ({ ...entry, values: mapValues(entry.values, mappers) })),
     changes: record.changes.flatMap(change => mapChange(change, mappers) ?? []),
-    updatedAt: now,
+    updatedAt: getUpdateTime(record, now),
   });
 }
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { type Category, categorySchema } from '../../category';
-import type { Field, FieldConfiguration } from '../../field';
+import { choiceEditSchema, type Field, type FieldConfiguration } from '../../field';
 import { alertOffsetsRecordSchema, dateTimeSchema, encodeDateTime } from './primitives';
 
 const configurationRecordSchema = z.discriminatedUnion('type', [
@@ -20,7 +20,13 @@ const configurationRecordSchema = z.discriminatedUnion('type', [
     options: z.object({ alertOffsetsDays: alertOffsetsRecordSchema }),
   }),
   z.object({ type: z.literal('photo'), options: z.object({ maxPhotos: z.int() }) }),
-  z.object({ type: z.literal('dropdown'), options: z.object({ choices: z.array(z.string()) }) }),
+  z.object({
+    type: z.literal('dropdown'),
+    options: z.object({
+      choices: z.array(z.string()),
+      choiceEdits: z.array(choiceEditSchema).optional(),
+    }),
+  }),
 ]);
 
 type ConfigurationRecord = z.infer<typeof configurationRecordSchema>;

@@ -1,7 +1,7 @@
 import { addFields, LATER, LATEST } from '../../../../test/backup/recordBuilders';
 import { buildCategory, buildField } from '../../../../test/builders';
+import { deriveFieldId } from '../../deriveFieldId';
 import { createCategoryMerge } from './categoryMerge';
-import { deriveFieldId } from './matchFields';
 
 it('adds the backup’s version of a copy that an earlier merge made', () => {
   const price = buildField('Price', 'amount');

@@ -1,13 +1,17 @@
 import type { Category } from '../../category';
 import { getRequired, indexById } from '../../collections';
+import { deriveFieldId } from '../../deriveFieldId';
 import type { Field } from '../../field';
-import { deriveFieldId, matchFields } from './matchFields';
+import { matchFields } from './matchFields';
 import { clearStatisticsDate, fitFields, mergeCategories } from './mergeCategories';
 
 export type Side = 'local' | 'incoming';
 
 /** Maps the fields of one side's category to those of a merged category. */
 export interface FieldMapper {
+  getSourceField(sourceFieldId: string): Field;
+  /** The id that a field has, or would have, in the merged category. */
+  getTargetId(sourceFieldId: string): string;
   /** Adds the field to the merged category if it is missing there. */
   mapFieldId(sourceFieldId: string): string;
   /** True if a source field maps to `targetFieldId`. */
@@ -58,13 +62,13 @@ export function createCategoryMerge(sides: Record<Side, readonly Category[]>): C
     const targetFields = indexById(target.fields);
     const targetIdsBySourceId = matchFields(source, target);
     const targetIds = new Set(targetIdsBySourceId.values());
+    const getSourceField = (fieldId: string) => getRequired(sourceFields, fieldId);
+    const getTargetId = (fieldId: string) => getRequired(targetIdsBySourceId, fieldId);
     return {
-      mapFieldId: sourceFieldId =>
-        ensureField(
-          targetCategoryId,
-          getRequired(sourceFields, sourceFieldId),
-          getRequired(targetIdsBySourceId, sourceFieldId),
-        ),
+      getSourceField,
+      getTargetId,
+      mapFieldId: fieldId =>
+        ensureField(targetCategoryId, getSourceField(fieldId), getTargetId(fieldId)),
       hasSource: targetFieldId => targetIds.has(targetFieldId),
       isIdentity: [...targetIdsBySourceId].every(
         ([sourceId, targetId]) => sourceId === targetId && targetFields.has(targetId),

@@ -1,6 +1,7 @@
 import { addFields, changeField } from '../../../../test/backup/recordBuilders';
 import { buildCategory, buildField, getField } from '../../../../test/builders';
-import { deriveFieldId, matchFields } from './matchFields';
+import { deriveFieldId } from '../../deriveFieldId';
+import { matchFields } from './matchFields';
 
 it('derives the id that earlier versions stored, so that they are found again', () => {
   const field = buildField('Size', 'text', { id: '00000000-0000-4000-8000-000000000001' });

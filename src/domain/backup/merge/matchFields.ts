@@ -1,29 +1,7 @@
-import uuid from 'react-native-uuid';
-
 import { type Category, getTitleField } from '../../category';
-import type { Field } from '../../field';
+import { deriveFieldId, hasOtherType } from '../../deriveFieldId';
+import { listMeaningConflicts } from '../../move/fieldConflict';
 import { getNameKey } from '../../text';
-
-function hasOtherType(target: Category, fieldId: string, field: Field): boolean {
-  return target.fields.some(({ id, type }) => id === fieldId && type !== field.type);
-}
-
-/**
- * Returns the id for a copy of `field` in `target`. It is a hash, so a later merge finds the same
- * copy. The ids of `reservedFields` are skipped, and so is a copy that was retyped since.
- */
-export function deriveFieldId(
-  field: Field,
-  target: Category,
-  reservedFields: readonly Field[] = [],
-): string {
-  for (let attempt = 0; ; attempt++) {
-    const fieldId = String(uuid.v5(`${field.id} ${field.type} ${attempt}`, target.id));
-    if (!reservedFields.some(({ id }) => id === fieldId) && !hasOtherType(target, fieldId, field)) {
-      return fieldId;
-    }
-  }
-}
 
 function matchFieldsById(source: Category, target: Category): Map<string, string> {
   return new Map(
@@ -46,8 +24,11 @@ function matchFieldsByLabel(source: Category, target: Category): Map<string, str
   for (const field of unmatchedFields) {
     const usedIds = new Set(targetIds.values());
     const match = target.fields.find(
-      ({ id, type, label }) =>
-        !usedIds.has(id) && type === field.type && getNameKey(label) === getNameKey(field.label),
+      candidate =>
+        !usedIds.has(candidate.id) &&
+        candidate.type === field.type &&
+        getNameKey(candidate.label) === getNameKey(field.label) &&
+        listMeaningConflicts(field, candidate).length === 0,
     );
     if (match) {
       targetIds.set(field.id, match.id);

@@ -8,6 +8,7 @@ import {
   MAX_LABEL_LENGTH,
   MAX_NAME_LENGTH,
 } from '../../limits';
+import { uniteChoices } from './mergeChoices';
 import { renameConflicts } from './renameConflicts';
 import { uniteById } from './uniteById';
 
@@ -55,7 +56,12 @@ export function fitFields(local: Category, mergedFields: readonly Field[]): Fiel
 
 /** A field never changes type here, because local values can depend on it. */
 function mergeField(local: Field, incoming: Field | undefined): Field {
-  return incoming?.type === local.type && incoming.updatedAt > local.updatedAt ? incoming : local;
+  if (incoming?.type !== local.type) return local;
+  const [newer, older] =
+    incoming.updatedAt > local.updatedAt ? [incoming, local] : [local, incoming];
+  return newer.type === 'dropdown' && older.type === 'dropdown'
+    ? uniteChoices(newer, older)
+    : newer;
 }
 
 /** Fields that only an older backup has were deleted since: they return only if a value needs them. */

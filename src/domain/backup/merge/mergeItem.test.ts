@@ -109,9 +109,17 @@ describe('Trash', () => {
   it('keeps an item in Trash that was trashed after the incoming update', () => {
     const local = buildVersion({}, { deletedAt: LATEST });
 
-    expect(mergeVersions(local, buildVersion({ Notes: 'new' }, { updatedAt: LATER })).item).toBe(
-      local,
+    expect(mergeVersions(local, buildVersion({}, { updatedAt: LATER })).item.deletedAt).toBe(
+      LATEST,
     );
+  });
+
+  it('gives an item that stays in Trash the newer values', () => {
+    const local = buildVersion({ Notes: 'old' }, { deletedAt: LATEST });
+
+    const { values } = mergeVersions(local, buildVersion({ Notes: 'new' }, { updatedAt: LATER }));
+
+    expect(values.Notes.text).toBe('new');
   });
 
   it('takes an item out of Trash that was updated elsewhere afterwards', () => {

@@ -3,8 +3,15 @@ import { getRequired, indexById } from '../../collections';
 import { areValuesEqual } from '../../fieldValue';
 import { isEntryPropertyId } from '../../history/entryProperties';
 import type { ItemRecord, RepeatEntry, ValueChange } from '../../item';
-import type { CategoryMerge, FieldMapper } from './categoryMerge';
-import { mapValues, type MergeTarget, mergeValues, type NewerSide } from './mergeValues';
+import type { CategoryMerge, FieldMapper, Side } from './categoryMerge';
+import {
+  mapValues,
+  type MergeTarget,
+  mergeValues,
+  type NewerSide,
+  orderSides,
+} from './mergeValues';
+import { followRelocatedFields } from './relocatedFields';
 import { uniteById } from './uniteById';
 
 function mapEntry(entry: RepeatEntry, mapper: FieldMapper): RepeatEntry {
@@ -35,6 +42,24 @@ function getNewerSide(localTime: number, incomingTime: number, tiedSide: NewerSi
     return tiedSide;
   }
   return incomingTime > localTime ? 'incoming' : 'local';
+}
+
+function createMergeTarget(
+  items: Record<Side, ItemRecord>,
+  newerSide: NewerSide,
+  categories: CategoryMerge,
+): MergeTarget {
+  const [firstSide, secondSide] = orderSides(newerSide);
+  const { categoryId } = items[firstSide];
+  const mappers = {
+    local: categories.getFieldMapper('local', items.local.categoryId, categoryId),
+    incoming: categories.getFieldMapper('incoming', items.incoming.categoryId, categoryId),
+  };
+  mappers[secondSide] = followRelocatedFields(
+    { item: items[secondSide], mapper: mappers[secondSide] },
+    { item: items[firstSide], mapper: mappers[firstSide] },
+  );
+  return { categories, categoryId, mappers };
 }
 
 function mergeEntries(
@@ -103,27 +128,28 @@ export function mergeItem(
   categories: CategoryMerge,
   now: number,
 ): ItemRecord {
-  // Trashing counts as an update, but does not change updatedAt.
-  const localTime = Math.max(local.updatedAt, local.deletedAt ?? local.updatedAt);
-  // A move can map a value to any field, so uniting the two sides' values would duplicate it.
+  // A move can map a value to any field, so uniting the two sides' values could duplicate it.
   const isMoved = local.categoryId !== incoming.categoryId;
-  const newerSide = getNewerSide(localTime, incoming.updatedAt, isMoved ? 'local' : 'neither');
+  const newerSide = getNewerSide(
+    local.updatedAt,
+    incoming.updatedAt,
+    isMoved ? 'local' : 'neither',
+  );
   const newerItem = newerSide === 'incoming' ? incoming : local;
-  const { categoryId } = newerItem;
-  const mappers = {
-    local: categories.getFieldMapper('local', local.categoryId, categoryId),
-    incoming: categories.getFieldMapper('incoming', incoming.categoryId, categoryId),
-  };
-  const target = { categories, categoryId, mappers };
+  const target = createMergeTarget({ local, incoming }, newerSide, categories);
+  // Trashing counts as an update, but does not change updatedAt.
+  const isTrashed =
+    local.deletedAt !== null && (newerItem === local || local.deletedAt >= incoming.updatedAt);
 
   const merged = {
     ...newerItem,
+    deletedAt: isTrashed ? local.deletedAt : null,
     values: mergeValues({ local: local.values, incoming: incoming.values }, newerSide, target),
     entries: mergeEntries(local, incoming, isMoved ? newerSide : 'neither', target),
     changes: uniteChanges(local, incoming, target),
   };
   const incomingChanges = merged.changes.slice(local.changes.length);
-  const mergeChanges = listMergeChanges(local, merged, mappers.local, now);
+  const mergeChanges = listMergeChanges(local, merged, target.mappers.local, now);
   const isKept =
     newerItem === local &&
     incomingChanges.length === 0 &&

@@ -14,6 +14,11 @@ export interface MergeTarget {
 /** `neither` means that both sides hold the same version of the record. */
 export type NewerSide = Side | 'neither';
 
+/** Returns the side that takes precedence, and then the other. */
+export function orderSides(newerSide: NewerSide): [Side, Side] {
+  return newerSide === 'incoming' ? ['incoming', 'local'] : ['local', 'incoming'];
+}
+
 export function mapValues(values: FieldValues, mapper: FieldMapper): FieldValues {
   const mappedValues: FieldValues = {};
   for (const [fieldId, value] of Object.entries(values)) {
@@ -32,27 +37,16 @@ function filterValues(
 function chooseValues(
   values: Record<Side, FieldValues>,
   newerSide: NewerSide,
-  target: MergeTarget,
+  { mappers }: MergeTarget,
 ): FieldValues {
-  const { mappers } = target;
-  switch (newerSide) {
-    case 'local':
-      return mapValues(values.local, mappers.local);
-    case 'incoming': {
-      // The backup cannot have cleared a field that its category does not have.
-      const localOnlyValues = filterValues(
-        mapValues(values.local, mappers.local),
-        fieldId => !mappers.incoming.hasSource(fieldId),
-      );
-      return { ...localOnlyValues, ...mapValues(values.incoming, mappers.incoming) };
-    }
-    case 'neither':
-      // Deleting a field removes its values without changing the updatedAt of any item.
-      return {
-        ...mapValues(values.incoming, mappers.incoming),
-        ...mapValues(values.local, mappers.local),
-      };
-  }
+  const [firstSide, secondSide] = orderSides(newerSide);
+  // A side cannot have cleared a field that it lacks, and a tie means that neither cleared any:
+  // deleting a field removes its values without changing the updatedAt of any item.
+  const remainingValues = filterValues(
+    mapValues(values[secondSide], mappers[secondSide]),
+    fieldId => newerSide === 'neither' || !mappers[firstSide].hasSource(fieldId),
+  );
+  return { ...remainingValues, ...mapValues(values[firstSide], mappers[firstSide]) };
 }
 
 function appendPhotos(
@@ -78,8 +72,7 @@ function unitePhotos(
   newerSide: NewerSide,
   target: MergeTarget,
 ): FieldValues {
-  const firstSide = newerSide === 'incoming' ? 'incoming' : 'local';
-  const secondSide = newerSide === 'incoming' ? 'local' : 'incoming';
+  const [firstSide, secondSide] = orderSides(newerSide);
   const firstPhotoIds = new Set(listPhotos(values[firstSide]).map(photo => photo.id));
   const secondValues = omitPhotos(values[secondSide], photoId => firstPhotoIds.has(photoId));
 

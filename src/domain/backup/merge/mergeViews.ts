@@ -1,8 +1,10 @@
+import { renameTabChoices } from '../../choices';
 import type { CustomStatistic } from '../../customStatistic';
 import { MAX_NAME_LENGTH } from '../../limits';
 import type { SavedTab } from '../../savedTab';
 import type { Definitions } from '../definitions';
 import type { CategoryMerge } from './categoryMerge';
+import { listMissingRenames } from './mergeChoices';
 import { renameConflicts } from './renameConflicts';
 import { uniteById } from './uniteById';
 
@@ -32,6 +34,11 @@ function mapTab(tab: SavedTab, mapFieldId: MapFieldId): SavedTab {
   };
 }
 
+function listRenamedTabs({ categories, tabs }: Definitions, otherSide: Definitions): SavedTab[] {
+  const missingRenames = listMissingRenames(categories, otherSide.categories);
+  return tabs.map(tab => missingRenames.reduce(renameTabChoices, tab));
+}
+
 /** Merges tabs and statistics. The backup's refer to the fields that received its values. */
 export function mergeViews(
   local: Definitions,
@@ -47,7 +54,11 @@ export function mergeViews(
   };
 
   return {
-    tabs: mergeByUpdateTime(local.tabs, incoming.tabs, tab => mapTab(tab, mapFieldId)),
+    tabs: mergeByUpdateTime(
+      listRenamedTabs(local, incoming),
+      listRenamedTabs(incoming, local),
+      tab => mapTab(tab, mapFieldId),
+    ),
     statistics: mergeByUpdateTime(local.statistics, incoming.statistics, statistic => ({
       ...statistic,
       fieldId: mapFieldId(statistic.fieldId),

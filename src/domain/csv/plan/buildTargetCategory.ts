@@ -62,7 +62,13 @@ function applySuggestedFlags(
 
 function addChoices(field: Field, newChoices: readonly string[]): Field {
   return field.type === 'dropdown'
-    ? { ...field, options: { choices: [...new Set([...field.options.choices, ...newChoices])] } }
+    ? {
+        ...field,
+        options: {
+          ...field.options,
+          choices: [...new Set([...field.options.choices, ...newChoices])],
+        },
+      }
     : field;
 }
 

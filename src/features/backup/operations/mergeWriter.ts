@@ -1,6 +1,7 @@
 import { readDefinitions } from '../../../db/backup/exportRepository';
 import { hasScheduledAlerts, writeRestoredItems } from '../../../db/backup/restoreRepository';
 import { writeCategory } from '../../../db/categoryRepository';
+import { renameStoredChoices } from '../../../db/choiceRepository';
 import { writeCustomStatistic } from '../../../db/customStatisticRepository';
 import type { Transaction } from '../../../db/database';
 import { listItemRecords } from '../../../db/items/readItems';
@@ -8,6 +9,7 @@ import { refreshCategoryItems } from '../../../db/items/writeItems';
 import { writeTab } from '../../../db/tabRepository';
 import type { Definitions } from '../../../domain/backup/definitions';
 import { createCategoryMerge } from '../../../domain/backup/merge/categoryMerge';
+import { listMissingRenames, renameItemChoices } from '../../../domain/backup/merge/mergeChoices';
 import { mapNewItem, mergeItem } from '../../../domain/backup/merge/mergeItem';
 import { mergeViews } from '../../../domain/backup/merge/mergeViews';
 import {
@@ -37,6 +39,7 @@ export async function openMergeWriter(
     local: local.categories,
     incoming: incoming.categories,
   });
+  const incomingRenames = listMissingRenames(incoming.categories, local.categories);
   const storedCategories = new Set(local.categories);
   const result = createRestoreResult();
 
@@ -52,7 +55,8 @@ export async function openMergeWriter(
   async function mergeItems(incomingItems: readonly ItemRecord[]): Promise<void> {
     const itemIds = incomingItems.map(item => item.id);
     const localItems = indexById(await listItemRecords(transaction, itemIds));
-    const changedItems = incomingItems.flatMap(incomingItem => {
+    const changedItems = incomingItems.flatMap(item => {
+      const incomingItem = incomingRenames.reduce(renameItemChoices, item);
       const localItem = localItems.get(incomingItem.id);
       const mergedItem = localItem
         ? mergeItem(localItem, incomingItem, categories, now)
@@ -84,8 +88,12 @@ export async function openMergeWriter(
   // Only these first changes affect stored items: a field that is added later has no values yet.
   for (const localCategory of local.categories) {
     const category = categories.getCategory(localCategory.id);
+    const missingRenames = listMissingRenames([localCategory], incoming.categories);
     const edit = { category, choiceRenames: {}, deletedFieldIds: [] };
-    if (await affectsDerivedRows(transaction, localCategory, edit)) {
+    for (const fieldRenames of missingRenames) {
+      await renameStoredChoices(transaction, fieldRenames);
+    }
+    if (missingRenames.length > 0 || (await affectsDerivedRows(transaction, localCategory, edit))) {
       await refreshCategoryItems(transaction, category.id, now);
     }
   }

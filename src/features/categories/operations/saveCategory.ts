@@ -5,6 +5,7 @@ import { refreshCategoryItems } from '../../../db/items/writeItems';
 import { type Category, getTitleField } from '../../../domain/category';
 import { listRetypedFields, setUpdateTimes } from '../../../domain/categoryChanges';
 import type { CategoryEdit } from '../../../domain/categoryEdit';
+import { recordChoiceEdits } from '../../../domain/choiceEdits';
 import { AppError } from '../../../domain/errors';
 import type { Field } from '../../../domain/field';
 import { cleanText } from '../../../domain/text';
@@ -49,7 +50,8 @@ export async function updateCategory(
   edit: CategoryEdit,
   now: number,
 ): Promise<string[]> {
-  const { category, choiceRenames, deletedFieldIds } = edit;
+  const { choiceRenames, deletedFieldIds } = edit;
+  const category = recordChoiceEdits(storedCategory, edit);
   if (getTitleField(category).id !== getTitleField(storedCategory).id) {
     throw new Error(`The title field of category ${category.id} must remain fields[0]`);
   }
@@ -63,7 +65,7 @@ export async function updateCategory(
     ...retypedFields.map(field => field.id),
   ]);
   await writeCategory(transaction, setUpdateTimes(storedCategory, category, now));
-  await applyChoiceRenames(transaction, choiceRenames, now);
+  await applyChoiceRenames(transaction, choiceRenames);
   if (needsRefresh) {
     await refreshCategoryItems(transaction, category.id, now);
   }

@@ -4,6 +4,7 @@ import { writeEntries } from '../../../db/items/writeEntries';
 import { listEntryChanges } from '../../../domain/changeLog';
 import type { EntryContent } from '../../../domain/history/entryContent';
 import type { RepeatEntry } from '../../../domain/item';
+import { getUpdateTime } from '../../../domain/updateTime';
 
 interface EntryEdit {
   /** The entry as it is stored. */
@@ -19,7 +20,7 @@ export async function applyEntryEdits(
 ): Promise<void> {
   const versions = edits.map(({ entry, content }) => ({
     oldEntry: entry,
-    newEntry: { ...entry, ...content, updatedAt: now },
+    newEntry: { ...entry, ...content, updatedAt: getUpdateTime(entry, now) },
   }));
   await writeEntries(
     transaction,

@@ -4,6 +4,7 @@ import { writeItems } from '../../../db/items/writeItems';
 import { listValueChanges } from '../../../domain/changeLog';
 import type { FieldValues } from '../../../domain/fieldValue';
 import type { Item, ValueChange } from '../../../domain/item';
+import { getUpdateTime } from '../../../domain/updateTime';
 
 export interface ItemEdit {
   /** The item as it is stored. */
@@ -22,7 +23,7 @@ export async function applyItemEdits(
   const changedItemIds = new Set(changes.map(change => change.itemId));
   const changedItems = edits
     .filter(({ item }) => changedItemIds.has(item.id))
-    .map(({ item, values }) => ({ ...item, values, updatedAt: now }));
+    .map(({ item, values }) => ({ ...item, values, updatedAt: getUpdateTime(item, now) }));
   await writeItems(transaction, changedItems, now);
   await insertChanges(transaction, changes);
   return changes;

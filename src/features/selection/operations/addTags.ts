@@ -10,6 +10,7 @@ import type { Field } from '../../../domain/field';
 import { areValuesEqual } from '../../../domain/fieldValue';
 import type { ItemDetail } from '../../../domain/item';
 import { reportProgress, type TaskOptions } from '../../../domain/progress';
+import { getUpdateTime } from '../../../domain/updateTime';
 import { applyEntryEdits } from '../../history/operations/applyEntryEdits';
 import { applyItemEdits } from '../../items/operations/applyItemEdits';
 import type { OperationContext } from '../../operationContext';
@@ -112,7 +113,7 @@ async function tagSourceEntries(
     const values = addTagsToValues(entry.values, field, tags);
     return areValuesEqual(values[field.id], entry.values[field.id])
       ? []
-      : [{ entry, content: { values }, item: { ...item, updatedAt: now } }];
+      : [{ entry, content: { values }, item: { ...item, updatedAt: getUpdateTime(item, now) } }];
   });
   await applyEntryEdits(transaction, edits, now);
   await writeItems(

@@ -3,6 +3,7 @@ import { AppError } from '../../../domain/errors';
 import { savedTabSchema } from '../../../domain/savedTab';
 import type { TabDraft } from '../../../domain/tabDraft';
 import { cleanText } from '../../../domain/text';
+import { getUpdateTime } from '../../../domain/updateTime';
 import type { OperationContext } from '../../operationContext';
 
 /** Creates or updates a tab. The Tab Builder reports an invalid draft's issues before it saves. */
@@ -11,7 +12,8 @@ export async function saveTab(
   draft: TabDraft,
 ): Promise<void> {
   const name = cleanText(draft.name);
-  const result = savedTabSchema.safeParse({ ...draft, name, updatedAt: services.clock.now() });
+  const updatedAt = getUpdateTime(draft, services.clock.now());
+  const result = savedTabSchema.safeParse({ ...draft, name, updatedAt });
   if (!result.success) {
     throw new AppError('invalidValue', { label: name });
   }
