@@ -22,6 +22,8 @@ import {
 import { describeFigure } from '../../history/describeEntry';
 import {
   type Column,
+  isLongText,
+  renderCaption,
   renderCard,
   renderCategory,
   renderFootnote,
@@ -35,7 +37,7 @@ import { renderFieldRows } from '../markup/fields';
 import { html, type HtmlContent } from '../markup/html';
 import type { PdfDocument } from '../markup/renderDocument';
 
-/** Further amounts and numbers go into the details column, with the other field types. */
+/** Further amounts and numbers go into an entry's details, with the other field types. */
 const MAX_FIGURE_COLUMN_COUNT = 3;
 
 export interface FieldTrend {
@@ -73,20 +75,16 @@ function buildFigureColumn(field: Field, localization: Localization): Column<Com
   };
 }
 
-function buildDetailsColumn(
+/** Returns one line per value of `fields`, followed by the note. */
+function formatDetails(
+  { values, note }: ComparedEntry,
   fields: readonly Field[],
-  { t, formatters }: Localization,
-): Column<ComparedEntry> {
-  return {
-    header: t(fields.length > 0 ? 'pdf.details' : 'history.editor.note'),
-    width: '32%',
-    renderCell({ values, note }) {
-      const lines = fields
-        .filter(field => values[field.id])
-        .map(field => `${field.label}: ${formatters.formatValue(field, values[field.id])}`);
-      return renderMultiline([...lines, note].filter(Boolean).join('\n'));
-    },
-  };
+  { formatters }: Localization,
+): string {
+  const lines = fields
+    .filter(field => values[field.id])
+    .map(field => `${field.label}: ${formatters.formatValue(field, values[field.id])}`);
+  return [...lines, note].filter(Boolean).join('\n');
 }
 
 function renderEntries(
@@ -100,16 +98,19 @@ function renderEntries(
   const fields = category.fields.filter(field => entries.some(entry => entry.values[field.id]));
   const figureFields: Field[] = fields.filter(isNumericField).slice(0, MAX_FIGURE_COLUMN_COUNT);
   const detailFields = fields.filter(field => !figureFields.includes(field));
-  const hasDetails = detailFields.length > 0 || entries.some(entry => entry.note !== '');
-  return renderTable(entries, [
+  const getDetails = (entry: ComparedEntry) => formatDetails(entry, detailFields, localization);
+  const columns: Column<ComparedEntry>[] = [
     {
       header: t('history.editor.date'),
-      width: '18%',
+      width: figureFields.length > 0 ? '17%' : '100%',
       renderCell: ({ day }) => formatters.formatDay(day),
     },
     ...figureFields.map(field => buildFigureColumn(field, localization)),
-    ...(hasDetails ? [buildDetailsColumn(detailFields, localization)] : []),
-  ]);
+  ];
+  return renderTable(entries, columns, {
+    getDetails,
+    isLong: entry => isLongText(getDetails(entry)),
+  });
 }
 
 function renderInitialValues(
@@ -150,12 +151,19 @@ function renderChanges(
   const rows = record.changes
     .map(change => describeChange(change, getRequired(fieldsById, change.fieldId), localization))
     .reverse();
-  return renderTable(rows, [
-    { header: t('history.editor.date'), width: '26%', renderCell: row => row.time },
-    { header: t('pdf.field'), width: '16%', renderCell: row => row.label },
-    { header: t('history.changes.before'), renderCell: row => renderMultiline(row.before) },
-    { header: t('history.changes.after'), renderCell: row => renderMultiline(row.after) },
-  ]);
+  return renderTable(
+    rows,
+    [
+      {
+        header: t('pdf.field'),
+        width: '22%',
+        renderCell: row => [row.label, renderCaption(row.time)],
+      },
+      { header: t('history.changes.before'), renderCell: row => renderMultiline(row.before) },
+      { header: t('history.changes.after'), renderCell: row => renderMultiline(row.after) },
+    ],
+    { isLong: row => isLongText(row.before) || isLongText(row.after) },
+  );
 }
 
 export function buildHistoryDocument(

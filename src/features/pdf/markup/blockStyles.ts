@@ -132,8 +132,13 @@ export const BLOCK_STYLES = html`<style>
   td {
     border-top: 1px solid ${colors.separator};
   }
-  tr,
-  .cell {
+  td.details {
+    padding-top: 0;
+    border-top: 0;
+    font-size: ${typography.badge.fontSize}px;
+  }
+  tbody:not(.long),
+  tbody:not(.long) .cell {
     break-inside: avoid;
   }
   .left {

@@ -3,6 +3,8 @@ import { splitIntoBatches } from '../../../domain/collections';
 import { type Html, html, type HtmlContent } from './html';
 
 const MAX_TILES_PER_ROW = 4;
+const MAX_UNBROKEN_LENGTH = 1000;
+const MAX_UNBROKEN_LINE_COUNT = 15;
 
 export interface Figure {
   label: string;
@@ -22,6 +24,18 @@ export interface Column<Row> {
   /** Columns without a width share what remains. */
   width?: `${number}%`;
   renderCell: (row: Row) => HtmlContent;
+}
+
+interface TableOptions<Row> {
+  /** Returns text for a full-width line below the row's cells, or an empty string. */
+  getDetails?: (row: Row) => string;
+  /** Whether the row may continue on the next page. */
+  isLong?: (row: Row) => boolean;
+}
+
+/** Long text may continue on the next page. Keeping it whole would leave most of a page blank. */
+export function isLongText(text: string): boolean {
+  return text.length > MAX_UNBROKEN_LENGTH || text.split('\n').length > MAX_UNBROKEN_LINE_COUNT;
 }
 
 export function renderSection(title: string, content: HtmlContent): Html {
@@ -79,7 +93,19 @@ export function renderCard({ title, subtitle, figures = [], content }: Card): Ht
   </div>`;
 }
 
-export function renderTable<Row>(rows: readonly Row[], columns: readonly Column<Row>[]): Html {
+function renderDetailsRow(details: string, columnCount: number): Html {
+  return html`<tr>
+    <td class="details" colspan="${columnCount}">
+      <div class="cell">${renderMultiline(details)}</div>
+    </td>
+  </tr>`;
+}
+
+export function renderTable<Row>(
+  rows: readonly Row[],
+  columns: readonly Column<Row>[],
+  { getDetails, isLong }: TableOptions<Row> = {},
+): Html {
   const headerCells = columns.map(
     ({ header, align = 'left', width = 'auto' }) =>
       html`<th class="${align}" style="width: ${width}">${header}</th>`,
@@ -89,19 +115,21 @@ export function renderTable<Row>(rows: readonly Row[], columns: readonly Column<
       ({ align = 'left', renderCell }) =>
         html`<td class="${align}"><div class="cell">${renderCell(row)}</div></td>`,
     );
+  const rowGroups = rows.map(row => {
+    const details = getDetails?.(row);
+    return html`<tbody class="${isLong?.(row) && 'long'}">
+      <tr>
+        ${renderCells(row)}
+      </tr>
+      ${details && renderDetailsRow(details, columns.length)}
+    </tbody>`;
+  });
   return html`<table>
     <thead>
       <tr>
         ${headerCells}
       </tr>
     </thead>
-    <tbody>
-      ${rows.map(
-        row =>
-          html`<tr>
-            ${renderCells(row)}
-          </tr>`,
-      )}
-    </tbody>
+    ${rowGroups}
   </table>`;
 }

@@ -5,13 +5,11 @@ import { areValuesEqual, type FieldValue } from '../../../domain/fieldValue';
 import type { ItemDetail } from '../../../domain/item';
 import type { Localization } from '../../../i18n/createLocalization';
 import { typography } from '../../../theme/tokens';
-import { renderCaption, renderMultiline } from './blocks';
+import { isLongText, renderCaption, renderMultiline } from './blocks';
 import { type Html, html } from './html';
 
 /** In CSS pixels. A selection prints three short values side by side. */
 const MAX_SHORT_WIDTH = 150;
-const MAX_MEDIUM_LENGTH = 1000;
-const MAX_MEDIUM_LINE_COUNT = 15;
 
 interface FieldRow {
   label: string;
@@ -20,10 +18,8 @@ interface FieldRow {
   note?: string;
 }
 
-/** A long row may continue on the next page. Keeping it whole would leave most of a page blank. */
 export function classifyLength({ text, note = '' }: FieldRow): 'short' | 'medium' | 'long' {
-  const allText = text + note;
-  if (allText.length > MAX_MEDIUM_LENGTH || allText.split('\n').length > MAX_MEDIUM_LINE_COUNT) {
+  if (isLongText(text + note)) {
     return 'long';
   }
   return estimateTextWidth(text, typography.caption.fontSize) > MAX_SHORT_WIDTH

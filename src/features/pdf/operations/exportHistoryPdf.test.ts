@@ -72,6 +72,18 @@ it('prints the note, and the values that have no column, as details', async () =
   expect(getPdfText(context)).toContain('$5.00 250 2 Rating: 4 Store: Market On sale');
 });
 
+it('lets only an entry with long details continue on the next page', async () => {
+  await exportCoffeeHistory([
+    { day: '2027-01-02', values: {}, note: 'a'.repeat(1000) },
+    { day: '2027-01-05', values: {}, note: 'a'.repeat(1001) },
+  ]);
+
+  expect(getPdfSource(context).match(/<tbody.*>/g)).toEqual([
+    '<tbody class="long">',
+    '<tbody class="">',
+  ]);
+});
+
 it('prints the initial values after the entries', async () => {
   await exportCoffeeHistory(RISING_PRICES, { Price: 4 });
 
@@ -86,7 +98,7 @@ it('prints a change with its old and new value', async () => {
 
   await exportHistoryPdf(context, record.id);
 
-  expect(getPdfText(context)).toContain('Jan 5, 2027, 9:30 AM Title Cofee Coffee');
+  expect(getPdfText(context)).toContain('Title Jan 5, 2027, 9:30 AM Cofee Coffee');
 });
 
 it('says that an item has no history', async () => {
