@@ -10,12 +10,14 @@ import { InlineError } from './InlineError';
 
 /** From this font scale, the value is placed below the title. */
 const STACKED_FONT_SCALE = 1.5;
+/** At a font scale of 1. An emphasized value that would leave the title less moves below it. */
+const MIN_TITLE_WIDTH = 80;
 
 export interface RowProps extends CellSlots, CellInteraction {
   title: string;
   subtitle?: string;
   value?: string;
-  /** Draws `value` as a bold figure. */
+  /** Draws `value` as a bold figure on one line. */
   isValueEmphasized?: boolean;
   /** Drawn on a tile of `iconColor`. */
   icon?: IconName;
@@ -42,13 +44,27 @@ export function Row({
   trailing,
   ...cellProps
 }: RowProps) {
-  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
+  const { fontScale } = useWindowDimensions();
+  const isStacked = fontScale >= STACKED_FONT_SCALE;
+  const titleText = (
+    <>
+      <Text tone={isDestructive ? 'danger' : 'primary'} numberOfLines={3}>
+        {title}
+      </Text>
+      {subtitle ? (
+        <Text variant="caption" tone="secondary">
+          {subtitle}
+        </Text>
+      ) : null}
+    </>
+  );
   const valueText = value ? (
     <Text
       tone={isValueEmphasized ? 'primary' : 'secondary'}
       weight={isValueEmphasized ? 'bold' : 'regular'}
       align={isStacked ? 'left' : 'right'}
-      numberOfLines={3}
+      numberOfLines={isValueEmphasized ? 1 : 3}
+      adjustsFontSizeToFit={isValueEmphasized}
     >
       {value}
     </Text>
@@ -60,7 +76,7 @@ export function Row({
       leading={icon ? <IconTile icon={icon} color={iconColor} /> : leading}
       trailing={
         <>
-          {!isStacked && valueText && <Value>{valueText}</Value>}
+          {!isStacked && !isValueEmphasized && valueText && <Value>{valueText}</Value>}
           {trailing}
           {hasCheckmark && <Icon name="check" size={22} tone="accent" />}
           {hasChevron && <RowChevron />}
@@ -68,14 +84,14 @@ export function Row({
       }
       {...cellProps}
     >
-      <Text tone={isDestructive ? 'danger' : 'primary'} numberOfLines={3}>
-        {title}
-      </Text>
-      {subtitle ? (
-        <Text variant="caption" tone="secondary">
-          {subtitle}
-        </Text>
-      ) : null}
+      {isValueEmphasized && !isStacked ? (
+        <WrappingLine>
+          <TitleColumn style={{ flexBasis: MIN_TITLE_WIDTH * fontScale }}>{titleText}</TitleColumn>
+          {valueText}
+        </WrappingLine>
+      ) : (
+        titleText
+      )}
       {isStacked && valueText}
       {error ? <InlineError message={error} /> : null}
     </Cell>
@@ -89,6 +105,18 @@ export function RowChevron() {
     </Chevron>
   );
 }
+
+const WrappingLine = styled.View`
+  flex-direction: row;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: flex-end;
+  column-gap: ${spacing.sm}px;
+`;
+
+const TitleColumn = styled.View`
+  flex-grow: 1;
+`;
 
 const Value = styled.View`
   max-width: 50%;
