@@ -11,16 +11,20 @@ export const BLOCK_STYLES = html`<style>
     border-radius: ${radii.md}px;
     break-inside: avoid;
   }
-  .card-header {
+  .card-header,
+  .card-figures {
     display: flex;
     flex-wrap: wrap;
-    gap: ${spacing.xs}px ${spacing.xxl}px;
+    justify-content: flex-end;
+    gap: ${spacing.xs}px ${spacing.xl}px;
+  }
+  .card-header {
     margin-bottom: ${spacing.sm}px;
   }
   .card-title {
     flex: 1 1 25%;
   }
-  .card-header .figure {
+  .card-figures {
     text-align: right;
   }
   .figure {

@@ -87,7 +87,7 @@ export function renderCard({ title, subtitle, figures = [], content }: Card): Ht
         <h3>${title}</h3>
         ${renderCaption(subtitle)}
       </div>
-      ${figures.map(renderFigure)}
+      <div class="card-figures">${figures.map(renderFigure)}</div>
     </div>
     ${content}
   </div>`;
