@@ -104,6 +104,19 @@ defineScenes(
   },
 );
 
+defineScenes(
+  'statistics while loading',
+  { dataset: 'sample' },
+  async ({ page, t, capture, device }) => {
+    await openStatistics(page, t);
+    await expect(getHeading(page, t('statistics.trend.title'))).toBeVisible();
+    await device.setDatabaseSlow(true);
+    await pressButton(page, t('statistics.period.previous'));
+    await expect(page.locator('[aria-busy="true"]').first()).toHaveCSS('opacity', '0.35');
+    await capture('statistics-loading');
+  },
+);
+
 defineScenes('statistic builder', { dataset: 'sample' }, async ({ page, t, capture }) => {
   await openStatistics(page, t);
   await expect(getHeading(page, t('statistics.totals.title'))).toBeVisible();

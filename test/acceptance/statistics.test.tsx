@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import * as activityRepository from '../../src/db/statistics/activityRepository';
 import {
@@ -12,7 +12,9 @@ import {
 import { createTestContext } from '../createTestContext';
 import type { TestServicesOptions } from '../fakes/createTestServices';
 import { injectFault } from '../faultInjection';
+import { getPdfText } from '../pdf/renderedPdf';
 import { renderApp } from '../renderApp';
+import { advanceTimers, flushUpdates } from '../timers';
 import { openTab, pickDate, pressButton, typeText } from '../userActions';
 
 type ItemInput = [ValuesByLabel, ItemOverrides?];
@@ -174,6 +176,64 @@ describe('periods', () => {
 
     expect(screen.getByText('The end of the range can’t come before its start')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Done' })).toBeDisabled();
+  });
+});
+
+describe('while another period loads', () => {
+  const READ_DURATION = 10_000;
+
+  /** Shows January's total of $18.00, while December's of $3.00 is being read. */
+  async function startSlowPeriodChange() {
+    const context = await createPurchases([COFFEE, [{ Price: 3 }, { createdDay: '2026-12-24' }]]);
+    await renderApp(context);
+    await openTab('Statistics');
+    await pressButton('Month');
+    jest
+      .spyOn(activityRepository, 'hasActiveItems')
+      .mockImplementationOnce(
+        () => new Promise(resolve => setTimeout(() => resolve(true), READ_DURATION)),
+      );
+    await pressButton('Previous period');
+    return context;
+  }
+
+  async function finishRead() {
+    await advanceTimers(READ_DURATION);
+    await flushUpdates();
+  }
+
+  function isInBusySection(label: string) {
+    const sections = screen.root.findAll(element => element.props['aria-busy'] === true);
+    return sections.some(section => within(section).queryByLabelText(label) !== null);
+  }
+
+  it('marks the figures as busy until they are replaced', async () => {
+    await startSlowPeriodChange();
+    expect(['US Dollar, $18.00', 'Trend field, Price'].map(isInBusySection)).toEqual([true, true]);
+
+    await finishRead();
+
+    expect(screen.getByLabelText('US Dollar, $3.00')).toBeOnTheScreen();
+    expect(['US Dollar, $3.00', 'Trend field, Price'].map(isInBusySection)).toEqual([false, false]);
+  });
+
+  it('keeps an open breakdown under the name of its own period', async () => {
+    await startSlowPeriodChange();
+    await pressButton('US Dollar, $18.00');
+
+    await finishRead();
+
+    expect(screen.getByLabelText('US Dollar · January 2027, $18.00')).toBeOnTheScreen();
+  });
+
+  it('exports the figures of the selected period', async () => {
+    const context = await startSlowPeriodChange();
+
+    await pressButton('Export PDF');
+
+    expect(getPdfText(context)).toContain(
+      'December 2026 Items added 1 Repeat entries 0 US Dollar $3.00',
+    );
   });
 });
 

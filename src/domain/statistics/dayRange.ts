@@ -39,6 +39,10 @@ export function countDays({ start, end }: DayRange): number {
   return countDaysBetween(start, end) + 1;
 }
 
+export function areRangesEqual(first: DayRange, second: DayRange): boolean {
+  return first.start === second.start && first.end === second.end;
+}
+
 export function containsDay({ start, end }: DayRange, day: CalendarDay): boolean {
   return start <= day && day <= end;
 }

@@ -1,5 +1,6 @@
 import { memo, useDeferredValue } from 'react';
 
+import type { Period } from '../../../domain/statistics/period';
 import type {
   StatisticsDetails,
   StatisticsOverview,
@@ -7,9 +8,10 @@ import type {
 } from '../../../domain/statistics/report';
 import { ActivitySection } from './Activity';
 import { CustomStatisticsSection } from './CustomStatisticsSection';
+import { PeriodContent } from './PeriodContent';
 import { TrendSection } from './TrendSection';
 
-interface LowerSectionsProps {
+interface SectionsProps {
   overview: StatisticsOverview;
   details: StatisticsDetails;
   trendSelection: TrendSelection;
@@ -17,12 +19,20 @@ interface LowerSectionsProps {
   onCreateStatistic: () => void;
 }
 
+interface LowerSectionsProps extends SectionsProps {
+  period: Period;
+}
+
 /** Draws the charts below the totals in a render that a touch can interrupt. */
-export function LowerSections({ overview, details, ...props }: LowerSectionsProps) {
+export function LowerSections({ period, overview, details, ...props }: LowerSectionsProps) {
   const deferredOverview = useDeferredValue(overview);
   const deferredDetails = useDeferredValue<StatisticsDetails | null>(details, null);
+  if (!deferredDetails) return null;
+  // The details are read after the overview, so they are the last to reach `period`.
   return (
-    deferredDetails && <Sections overview={deferredOverview} details={deferredDetails} {...props} />
+    <PeriodContent selectedPeriod={period} loadedPeriod={deferredDetails.period}>
+      <Sections overview={deferredOverview} details={deferredDetails} {...props} />
+    </PeriodContent>
   );
 }
 
@@ -32,7 +42,7 @@ const Sections = memo(function Sections({
   trendSelection,
   onTrendChange,
   onCreateStatistic,
-}: LowerSectionsProps) {
+}: SectionsProps) {
   return (
     <>
       {overview.hasItems && (

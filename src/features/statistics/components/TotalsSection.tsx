@@ -9,6 +9,7 @@ import { Row } from '../../../components/lists/Row';
 import { SectionHeader } from '../../../components/lists/SectionHeader';
 import { Icon } from '../../../components/primitives/Icon';
 import { Touchable } from '../../../components/primitives/Touchable';
+import type { Period } from '../../../domain/statistics/period';
 import type { CurrencyTotal, StatisticsOverview } from '../../../domain/statistics/report';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { BreakdownSheet } from './BreakdownSheet';
@@ -18,7 +19,8 @@ import { MessageBlock } from './MessageBlock';
 
 export function TotalsSection({ overview: { totals, period } }: { overview: StatisticsOverview }) {
   const { t } = useTranslation();
-  const [openTotal, setOpenTotal] = useState<CurrencyTotal | null>(null);
+  // The period is stored with its total, since another period can load while the sheet is open.
+  const [breakdown, setBreakdown] = useState<{ total: CurrencyTotal; period: Period } | null>(null);
 
   return (
     <>
@@ -32,13 +34,11 @@ export function TotalsSection({ overview: { totals, period } }: { overview: Stat
             key={total.currency}
             total={total}
             hasChart={index === 0}
-            onPress={() => setOpenTotal(total)}
+            onPress={() => setBreakdown({ total, period })}
           />
         ))}
       </Group>
-      {openTotal && (
-        <BreakdownSheet total={openTotal} period={period} onClose={() => setOpenTotal(null)} />
-      )}
+      {breakdown && <BreakdownSheet {...breakdown} onClose={() => setBreakdown(null)} />}
     </>
   );
 }

@@ -12,6 +12,7 @@ import { usePdfExport } from '../../pdf/hooks/usePdfExport';
 import { ActivityTiles } from '../components/Activity';
 import { LowerSections } from '../components/LowerSections';
 import { NoItemsState } from '../components/NoItemsState';
+import { PeriodContent } from '../components/PeriodContent';
 import { PeriodSelector } from '../components/PeriodSelector';
 import { TotalsSection } from '../components/TotalsSection';
 import { useScrollToAddedStatistic } from '../hooks/useScrollToAddedStatistic';
@@ -56,8 +57,10 @@ export function StatisticsScreen({ navigation }: ScreenProps<'Statistics'>) {
               {overview.hasItems ? (
                 <>
                   <PeriodSelector period={period} onChange={selectPeriod} />
-                  <ActivityTiles overview={overview} />
-                  <TotalsSection overview={overview} />
+                  <PeriodContent selectedPeriod={period} loadedPeriod={overview.period}>
+                    <ActivityTiles overview={overview} />
+                    <TotalsSection overview={overview} />
+                  </PeriodContent>
                 </>
               ) : (
                 <NoItemsState />
@@ -65,6 +68,7 @@ export function StatisticsScreen({ navigation }: ScreenProps<'Statistics'>) {
               <QueryContent query={detailsQuery}>
                 {details => (
                   <LowerSections
+                    period={period}
                     overview={overview}
                     details={details}
                     trendSelection={trendSelection}
