@@ -89,6 +89,20 @@ describe('the trend', () => {
     expect(screen.getByLabelText('Change, +$2.00')).toBeOnTheScreen();
   });
 
+  it.each([
+    ['the same day', '2027-01-02', /^From repeat entries\. .* use single values\.$/],
+    ['different days', '2027-01-03', 'From repeat entries.'],
+  ])('describes a line of two values on %s', async (_, secondDay, expected) => {
+    const entries = [
+      { day: '2027-01-02', values: { Price: 10 } },
+      { day: secondDay, values: { Price: 20 } },
+    ];
+
+    await openStatistics([[{}, { entries }]]);
+
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  });
+
   it('switches to another field', async () => {
     await openStatistics([COFFEE]);
 

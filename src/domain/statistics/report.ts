@@ -64,6 +64,8 @@ export interface Trend extends CategoryField<NumericField> {
   item: TrendItem | null;
   /** The currencies that have values in the period. */
   currencies: string[];
+  /** Whether a plotted day has several values, so that its point is their average. */
+  hasAverages: boolean;
   /** Null if the period has no values. */
   values: TrendValues | null;
 }

@@ -15,6 +15,7 @@ import {
 } from '../../../domain/statistics/series';
 import type { Localization } from '../../../i18n/createLocalization';
 import { tileColors } from '../../../theme/tokens';
+import { describeTrend } from '../../statistics/describeTrend';
 import {
   type Figure,
   renderCard,
@@ -119,7 +120,7 @@ function renderTotals({ totals }: StatisticsReport, localization: Localization):
 }
 
 function renderTrend(trend: Trend, localization: Localization): HtmlContent {
-  const { category, field, item, source, values } = trend;
+  const { category, field, item, values } = trend;
   const { t } = localization;
   const subtitle = renderCategory(category, item?.title ?? t('statistics.trend.allItems'));
   if (!values) {
@@ -137,7 +138,7 @@ function renderTrend(trend: Trend, localization: Localization): HtmlContent {
       renderPointList(series, localization),
     ],
   });
-  return [card, renderFootnote(t(`statistics.trend.sources.${source}`))];
+  return [card, renderFootnote(describeTrend(trend, t))];
 }
 
 function renderActivity(report: StatisticsReport, localization: Localization): HtmlContent {

@@ -9,6 +9,7 @@ import {
   type StatisticsDetails,
   type TrendSelection,
 } from '../../../domain/statistics/report';
+import { describeTrend } from '../describeTrend';
 import { MessageBlock } from './MessageBlock';
 import { TrendChart } from './TrendChart';
 import { TrendFieldSheet } from './TrendFieldSheet';
@@ -39,7 +40,7 @@ export function TrendSection({
     );
   }
 
-  const { category, field, item, source, values } = trend;
+  const { category, field, item, values } = trend;
   return (
     <>
       <SectionHeader
@@ -52,7 +53,7 @@ export function TrendSection({
           onPress: () => setOpenSheet('field'),
         }}
       />
-      <Group footer={t(`statistics.trend.sources.${source}`)}>
+      <Group footer={describeTrend(trend, t)}>
         {values ? (
           <TrendChart
             trend={trend}

@@ -33,8 +33,10 @@ export async function computeTrend(
   const allDays = await aggregateByTime(executor, filter, { ...grouping, unit: 'day' }, 'average');
   const currencies = listCurrencies(allDays, defaultCurrency);
   const currency = currencies.find(code => code === selection.currency) ?? currencies[0] ?? null;
-  const values = await computeValues(executor, filter, field, filterByCurrency(allDays, currency));
-  return { category, field, source, item, currencies, values };
+  const days = filterByCurrency(allDays, currency);
+  const hasAverages = days.some(day => day.count > 1);
+  const values = await computeValues(executor, filter, field, days);
+  return { category, field, source, item, currencies, hasAverages, values };
 }
 
 async function findTrendField(

@@ -53,9 +53,11 @@ export const statistics = {
     empty: 'No values in this period',
     noFields: 'Add a number or amount field to a category to see how it changes over time.',
     sources: {
-      items: 'From the items’ own values. A day with several values shows their average.',
-      entries: 'From repeat entries. A day with several values shows their average.',
+      items: 'From the items’ own values.',
+      entries: 'From repeat entries.',
     },
+    averages:
+      'The line shows the average of a day with several values. Latest, minimum, maximum and change use single values.',
   },
   custom: {
     title: 'My statistics',

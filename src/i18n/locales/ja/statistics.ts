@@ -54,9 +54,11 @@ export const statistics: Translation<typeof english> = {
     empty: 'この期間のデータはありません',
     noFields: 'カテゴリに数値か金額のフィールドを追加すると、その変化を確認できます。',
     sources: {
-      items: 'アイテムの値に基づきます。値が複数ある日は平均を表示します。',
-      entries: '繰り返し記録に基づきます。値が複数ある日は平均を表示します。',
+      items: 'アイテムの値に基づきます。',
+      entries: '繰り返し記録に基づきます。',
     },
+    averages:
+      '値が複数ある日はグラフに平均を表示します。最新・最小・最大・変化は個々の値に基づきます。',
   },
   custom: {
     title: 'マイ統計',

@@ -54,9 +54,11 @@ export const statistics: Translation<typeof english> = {
     empty: '이 기간에 기록된 값이 없어요',
     noFields: '카테고리에 숫자나 금액 필드를 추가하면 시간에 따른 변화를 볼 수 있어요.',
     sources: {
-      items: '항목의 값 기준이에요. 값이 여러 개인 날은 평균을 표시해요.',
-      entries: '반복 기록 기준이에요. 값이 여러 개인 날은 평균을 표시해요.',
+      items: '항목의 값 기준이에요.',
+      entries: '반복 기록 기준이에요.',
     },
+    averages:
+      '값이 여러 개인 날은 그래프에 평균을 표시해요. 최근 값, 최솟값, 최댓값, 변화는 개별 값 기준이에요.',
   },
   custom: {
     title: '내 통계',
