@@ -3,7 +3,7 @@ import { styled } from 'styled-components/native';
 
 import { BAR_MAX_FONT_SCALE } from '../../theme/tokens';
 import { Text } from '../primitives/Text';
-import type { ChartLayout } from './chartLayout';
+import { type ChartLayout, X_TICK_LENGTH } from './chartLayout';
 
 // A frame is larger than any label, so that an underestimated text width truncates nothing.
 const FRAME_WIDTH = 200;
@@ -22,10 +22,13 @@ export function ChartAxes({ layout }: { layout: ChartLayout }) {
           </LabelFrame>
         </Fragment>
       ))}
-      {xLabels.map(({ x, text }, index) => (
-        <LabelFrame key={index} style={{ left: x - FRAME_WIDTH / 2, top: xLabelY }}>
-          <Label align="center">{text}</Label>
-        </LabelFrame>
+      {xLabels.map(({ x, tickX, text }, index) => (
+        <Fragment key={index}>
+          <Tick style={{ left: tickX, top: plotBottom }} />
+          <LabelFrame style={{ left: x - FRAME_WIDTH / 2, top: xLabelY }}>
+            <Label align="center">{text}</Label>
+          </LabelFrame>
+        </Fragment>
       ))}
     </Container>
   );
@@ -39,6 +42,14 @@ const GridLine = styled.View`
   position: absolute;
   height: 1px;
   background-color: ${({ theme }) => theme.colors.separator};
+`;
+
+const Tick = styled.View`
+  position: absolute;
+  width: 1px;
+  height: ${X_TICK_LENGTH}px;
+  margin-left: -0.5px;
+  background-color: ${({ theme }) => theme.colors.iconMuted};
 `;
 
 const LabelFrame = styled.View`

@@ -75,6 +75,13 @@ describe('the horizontal axis', () => {
     expect(listTexts(layout.xLabels).join('|')).toBe(expected);
   });
 
+  it('keeps the tick under the first bar when its label moves inward', () => {
+    const { xLabels, marks } = computeLayout('bar', buildSeries('day', Array(31).fill(1)));
+
+    expect(xLabels[0].x).toBeGreaterThan(marks[1].x);
+    expect(xLabels[0].tickX).toBe(marks[0].x);
+  });
+
   it('shortens tags to the width of their bars', () => {
     const points = ['tea', 'single origin light roast', null].map(tag => ({
       bucket: { unit: 'tag' as const, tag },

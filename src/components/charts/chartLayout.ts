@@ -9,6 +9,7 @@ import { type Bar, type Dot, isDenseLine, listBars, listDots, listSegments } fro
 import { estimateTextWidth } from './textWidth';
 import { listValueTicks, type ValueTick } from './valueAxis';
 
+export const X_TICK_LENGTH = 5;
 const LABEL_MARGIN = 8;
 const LINE_WIDTH = 2.5;
 const DENSE_LINE_WIDTH = 1.5;

@@ -11,8 +11,10 @@ const MIN_LABEL_GAP = 2;
 const SPARSE_LABEL_GAP = 8;
 
 export interface XLabel {
-  /** The center of the text. */
+  /** The center of the text, which is moved inward at the edges of the chart. */
   x: number;
+  /** The position that the text names. */
+  tickX: number;
   width: number;
   text: string;
 }
@@ -56,8 +58,9 @@ export function computeHorizontalAxis(
 
   function positionLabel({ position, text }: AxisLabel): XLabel {
     const textWidth = estimateTextWidth(text, fontSize);
-    const x = Math.min(Math.max(getX(position), textWidth / 2), width - textWidth / 2);
-    return { x, width: textWidth, text };
+    const tickX = getX(position);
+    const x = Math.min(Math.max(tickX, textWidth / 2), width - textWidth / 2);
+    return { x, tickX, width: textWidth, text };
   }
 
   return {

@@ -1,4 +1,8 @@
-import { type ChartLayout, computeChartLayout } from '../../../components/charts/chartLayout';
+import {
+  type ChartLayout,
+  computeChartLayout,
+  X_TICK_LENGTH,
+} from '../../../components/charts/chartLayout';
 import { formatBucket, formatChange, formatMeasure } from '../../../components/charts/seriesLabels';
 import type { ChartType } from '../../../domain/customStatistic';
 import type { TrendValues } from '../../../domain/statistics/report';
@@ -19,9 +23,13 @@ interface ChartOptions {
   color?: string;
 }
 
-function renderAxes({ yTicks, yLabelX, xLabels, xLabelY, plotWidth }: ChartLayout): Html {
+function renderAxes(layout: ChartLayout): Html {
+  const { yTicks, yLabelX, xLabels, xLabelY, plotWidth, plotBottom } = layout;
   return html`<g stroke="${colors.separator}">
       ${yTicks.map(({ y }) => html`<line x2="${plotWidth}" y1="${y}" y2="${y}" />`)}
+    </g>
+    <g stroke="${colors.iconMuted}">
+      ${xLabels.map(({ tickX }) => html`<path d="M${tickX},${plotBottom} v${X_TICK_LENGTH}" />`)}
     </g>
     <g fill="${colors.textSecondary}">
       ${yTicks.map(({ y, text }) => renderLabel(yLabelX, y, text))}
