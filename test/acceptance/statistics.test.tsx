@@ -103,6 +103,12 @@ describe('the trend', () => {
     expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 
+  it('names the plotted days with their year', async () => {
+    await openStatistics([COFFEE]);
+
+    expect(screen.getByText('Jan 2 – Jan 8, 2027')).toBeOnTheScreen();
+  });
+
   it('switches to another field', async () => {
     await openStatistics([COFFEE]);
 

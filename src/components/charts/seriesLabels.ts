@@ -5,7 +5,7 @@ import {
 } from '../../domain/statistics/dayRange';
 import type { Measure } from '../../domain/statistics/measure';
 import type { Period } from '../../domain/statistics/period';
-import type { Bucket } from '../../domain/statistics/series';
+import type { Bucket, Series } from '../../domain/statistics/series';
 import type { Formatters } from '../../i18n/createFormatters';
 import type { Localization } from '../../i18n/createLocalization';
 
@@ -51,6 +51,14 @@ export function formatPeriod(period: Period | TimeBucket, formatters: Formatters
   }
   const isOneMonth = start.slice(0, 7) === end.slice(0, 7);
   return isOneMonth ? formatters.formatMonthYear(start) : formatters.formatMonthRange(start, end);
+}
+
+/** Names the first and last day of `series` with their years, which its axis can omit. */
+export function formatPlottedRange({ points }: Series, formatters: Formatters): string {
+  const buckets = points.map(point => point.bucket).filter(bucket => bucket.unit !== 'tag');
+  const first = buckets[0];
+  const last = buckets.at(-1);
+  return first && last ? formatters.formatDayRange(first.start, last.end) : '';
 }
 
 export function formatBucket(bucket: Bucket, { t, formatters }: ChartLocalization): string {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { styled } from 'styled-components/native';
 
-import { Chart } from '../../../components/charts/Chart';
+import { TIMELINE_CAPTION_HEIGHT, TimelineChart } from '../../../components/charts/TimelineChart';
 import { Chip } from '../../../components/primitives/Chip';
 import { ChipRow } from '../../../components/primitives/ChipRow';
 import { Text } from '../../../components/primitives/Text';
@@ -41,9 +41,9 @@ export function EntryTrend({ itemId, ...choiceProps }: FieldChoiceProps & { item
           />
         )}
       </FigureLine>
-      <QueryContent query={query} loadingHeight={CHART_HEIGHT}>
+      <QueryContent query={query} loadingHeight={CHART_HEIGHT + TIMELINE_CAPTION_HEIGHT}>
         {() =>
-          series && <Chart type="line" series={series} label={field.label} height={CHART_HEIGHT} />
+          series && <TimelineChart series={series} label={field.label} height={CHART_HEIGHT} />
         }
       </QueryContent>
     </Container>

@@ -1,3 +1,4 @@
+import { formatPlottedRange } from '../../../components/charts/seriesLabels';
 import { type Category, getRepeatableFields } from '../../../domain/category';
 import { getRequired, indexById } from '../../../domain/collections';
 import type { Field } from '../../../domain/field';
@@ -54,10 +55,12 @@ interface HistoryContents {
 function renderTrend({ field, series }: FieldTrend, localization: Localization): HtmlContent {
   const values = summarizeTrend(series);
   if (!values) return null;
+  const { formatters } = localization;
   const currency = getCurrency(series.measure);
+  const range = formatPlottedRange(series, formatters);
   return renderCard({
     title: field.label,
-    subtitle: currency && localization.formatters.getCurrencyName(currency),
+    subtitle: currency ? `${formatters.getCurrencyName(currency)} · ${range}` : range,
     figures: listTrendFigures(values, localization),
     content: renderChart({ type: 'line', series }, localization),
   });

@@ -1,4 +1,8 @@
-import { formatMeasure, formatPeriod } from '../../../components/charts/seriesLabels';
+import {
+  formatMeasure,
+  formatPeriod,
+  formatPlottedRange,
+} from '../../../components/charts/seriesLabels';
 import { getCurrency } from '../../../domain/statistics/measure';
 import type {
   CurrencyTotal,
@@ -121,17 +125,21 @@ function renderTotals({ totals }: StatisticsReport, localization: Localization):
 
 function renderTrend(trend: Trend, localization: Localization): HtmlContent {
   const { category, field, item, values } = trend;
-  const { t } = localization;
-  const subtitle = renderCategory(category, item?.title ?? t('statistics.trend.allItems'));
+  const { t, formatters } = localization;
+  const itemTitle = item?.title ?? t('statistics.trend.allItems');
   if (!values) {
     const content = renderMessage(t('statistics.trend.empty'));
-    return renderCard({ title: field.label, subtitle, content });
+    return renderCard({
+      title: field.label,
+      subtitle: renderCategory(category, itemTitle),
+      content,
+    });
   }
   const { series } = values;
   const currency = getCurrency(series.measure);
   const card = renderCard({
     title: currency ? `${field.label} (${currency})` : field.label,
-    subtitle,
+    subtitle: renderCategory(category, itemTitle, formatPlottedRange(series, formatters)),
     figures: listTrendFigures(values, localization),
     content: [
       renderChart({ type: 'line', series }, localization),

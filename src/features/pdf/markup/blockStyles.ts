@@ -22,7 +22,7 @@ export const BLOCK_STYLES = html`<style>
     margin-bottom: ${spacing.sm}px;
   }
   .card-title {
-    flex: 1 1 25%;
+    flex: 1 1 auto;
   }
   .card-figures {
     text-align: right;

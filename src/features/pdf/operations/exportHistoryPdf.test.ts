@@ -60,8 +60,12 @@ it('summarizes each currency separately', async () => {
   ]);
 
   const text = getPdfText(context);
-  expect(text).toContain('US Dollar Latest $7.50 Minimum $5.00 Maximum $7.50 Change +$2.50');
-  expect(text).toContain('Japanese Yen Latest ¥900 Minimum ¥900 Maximum ¥980 Change -¥80');
+  expect(text).toContain(
+    'US Dollar · Jan 2 – Jan 8, 2027 Latest $7.50 Minimum $5.00 Maximum $7.50 Change +$2.50',
+  );
+  expect(text).toContain(
+    'Japanese Yen · Dec 1 – Dec 2, 2026 Latest ¥900 Minimum ¥900 Maximum ¥980 Change -¥80',
+  );
 });
 
 it('prints the note, and the values that have no column, as details', async () => {

@@ -78,6 +78,14 @@ it('prints the figures of the trend', async () => {
   expect(getPdfText(context)).toContain('Latest $7.00 Minimum $5.00 Maximum $7.00 Change +$2.00');
 });
 
+it('names the plotted days of the trend', async () => {
+  await insertCoffee({ '2027-02-01': 5, '2027-03-01': 7 });
+
+  await exportStatisticsPdf(context, QUERY);
+
+  expect(getPdfText(context)).toContain('Food · All items · Feb 1 – Mar 1, 2027');
+});
+
 it('lists an average of 0, and no month without values', async () => {
   await insertCoffee({ '2027-03-01': 0 });
   await insertStatistic({ aggregation: 'average', chart: 'line' });

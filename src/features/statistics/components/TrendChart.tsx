@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Chart } from '../../../components/charts/Chart';
 import { formatChange, formatMeasure } from '../../../components/charts/seriesLabels';
+import { TimelineChart } from '../../../components/charts/TimelineChart';
 import { getCurrency } from '../../../domain/statistics/measure';
 import type { Trend, TrendValues } from '../../../domain/statistics/report';
 import { useFormatters } from '../../../i18n/useFormatters';
@@ -34,7 +34,7 @@ export function TrendChart({ trend, values, onCurrencyChange }: TrendChartProps)
           onChange={onCurrencyChange}
         />
       </FigureLine>
-      <Chart type="line" series={series} label={trend.field.label} />
+      <TimelineChart series={series} label={trend.field.label} />
       <FigureLine>
         <Figure
           size="small"
