@@ -28,7 +28,7 @@ describe('the value axis', () => {
     ['fits a line to a narrow range', 'line', [67.9, 69.1], ['67.5', '68', '68.5', '69', '69.5']],
     ['extends below 0', 'bar', [-12, 18], ['-20', '-10', '0', '10', '20']],
     ['surrounds a single value', 'line', [68.4], ['67', '68', '69', '70']],
-    ['has a length when every value is 0', 'bar', [0, 0], ['0', '0.5', '1']],
+    ['has only the baseline when every value is 0', 'bar', [0, 0], ['0']],
     ['has exact decimal ticks', 'line', [0.1, 0.4], ['0.1', '0.2', '0.3', '0.4']],
     [
       'spells out ticks that would abbreviate alike',
@@ -49,6 +49,15 @@ describe('the value axis', () => {
     const layout = computeLayout('bar', buildSeries('month', [4_500_000], KRW), language);
 
     expect(listTexts(layout.yTicks)).toEqual(expected);
+  });
+
+  it('writes a step below one dollar in cents', () => {
+    const layout = computeLayout(
+      'bar',
+      buildSeries('month', [1.4], { kind: 'amount', currency: 'USD' }),
+    );
+
+    expect(listTexts(layout.yTicks)).toEqual(['$0.00', '$0.50', '$1.00', '$1.50']);
   });
 
   it('has no tick between two counts', () => {
@@ -121,6 +130,12 @@ describe('shapes', () => {
     const values = Array.from({ length: 364 }, (_, index) => (index % 7 === 0 ? 68 : null));
 
     expect(computeLayout('line', buildSeries('day', values)).segments).toHaveLength(52);
+  });
+
+  it('draws a line of zeros at the bottom of the plot', () => {
+    const { dots, plotBottom } = computeLayout('line', buildSeries('month', [0, 0]));
+
+    expect(dots.map(dot => dot.y)).toEqual([plotBottom, plotBottom]);
   });
 
   it('hangs a negative bar from the baseline', () => {

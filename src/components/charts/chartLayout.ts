@@ -86,8 +86,9 @@ export function computeChartLayout(
 
 function createValueScale(ticks: ValueTick[], top: number, bottom: number) {
   const min = ticks[0]?.value ?? 0;
-  const max = ticks.at(-1)?.value ?? 1;
-  return (value: number) => bottom - ((value - min) / (max - min)) * (bottom - top);
+  const max = ticks.at(-1)?.value ?? 0;
+  return (value: number) =>
+    min === max ? bottom : bottom - ((value - min) / (max - min)) * (bottom - top);
 }
 
 function computeBarShapes(allMarks: Mark[], slotWidth: number, baselineY: number): ChartShapes {

@@ -37,25 +37,27 @@ export function listValueTicks(
   if (values.length === 0) {
     return [];
   }
+  if (values.every(value => value === 0)) {
+    return [{ value: 0, text: formatCompactTick(0, measure, formatters) }];
+  }
   // A bar's length is its value, so its axis includes 0. A line's axis need not.
-  const extent = getExtent(type === 'bar' ? [0, ...values] : values, measure);
+  const extent = getExtent(type === 'bar' ? [0, ...values] : values);
   const tickValues = listRoundValues(extent, getMinStep(measure));
   const isCompactExact = tickValues.every(
     value => Number(value.toPrecision(COMPACT_SIGNIFICANT_DIGITS)) === value,
   );
-  const formatTick = isCompactExact ? formatCompactTick : formatFullTick;
+  const hasFractionalAmount =
+    measure.kind === 'amount' && tickValues.some(value => value % 10 ** getScale(measure) !== 0);
+  const formatTick = isCompactExact && !hasFractionalAmount ? formatCompactTick : formatFullTick;
   return tickValues.map(value => ({ value, text: formatTick(value, measure, formatters) }));
 }
 
-/** The result is never a single value, so that the axis has a length. */
-function getExtent(values: number[], measure: Measure): Extent {
+/** `values` must not all be 0. The result is never a single value, so that the axis has a length. */
+function getExtent(values: number[]): Extent {
   const min = values.reduce((first, second) => Math.min(first, second));
   const max = values.reduce((first, second) => Math.max(first, second));
   if (min < max) {
     return { min, max };
-  }
-  if (max === 0) {
-    return { min: 0, max: 10 ** getScale(measure) };
   }
   const margin = Math.abs(max) * FLAT_LINE_MARGIN;
   return { min: min - margin, max: max + margin };

@@ -149,9 +149,13 @@ function renderTrend(trend: Trend, localization: Localization): HtmlContent {
   return [card, renderFootnote(describeTrend(trend, t))];
 }
 
+/** As on screen, a count of zero has a tile but no chart. */
 function renderActivity(report: StatisticsReport, localization: Localization): HtmlContent {
   const { t } = localization;
-  return COUNTERS.map(({ key, labelKey, color }) =>
+  const counters = COUNTERS.filter(({ key }) => report[key].overallValue !== 0n);
+  if (counters.length === 0) return null;
+
+  const cards = counters.map(({ key, labelKey, color }) =>
     renderCard({
       title: t(labelKey),
       figures: [buildFigure(t('statistics.aggregations.count'), report[key], localization)],
@@ -161,6 +165,7 @@ function renderActivity(report: StatisticsReport, localization: Localization): H
       ],
     }),
   );
+  return renderSection(t('statistics.activity'), cards);
 }
 
 /** Prints one card per currency, where the screen shows one currency at a time. */
@@ -207,7 +212,7 @@ export function buildStatisticsDocument(
       renderSummary(report, localization),
       renderSection(t('statistics.totals.title'), renderTotals(report, localization)),
       trend && renderSection(t('statistics.trend.title'), renderTrend(trend, localization)),
-      renderSection(t('statistics.activity'), renderActivity(report, localization)),
+      renderActivity(report, localization),
       customCards.length > 0 && renderSection(t('statistics.custom.title'), customCards),
     ],
   };

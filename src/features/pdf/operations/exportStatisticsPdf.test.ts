@@ -135,6 +135,16 @@ it('explains a custom statistic whose field was deleted', async () => {
   expect(getPdfText(context)).toContain('Spending The field this statistic used was deleted.');
 });
 
+it('charts only the counts above zero', async () => {
+  await insertItem(context, category, { Title: 'Tea' });
+
+  await exportStatisticsPdf(context, QUERY);
+
+  expect(getPdfText(context).match(/(Items added|Repeat entries) Count \d+/g)).toEqual([
+    'Items added Count 1',
+  ]);
+});
+
 it('says that a period has no amounts', async () => {
   await exportStatisticsPdf(context, QUERY);
 
