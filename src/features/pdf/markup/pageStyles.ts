@@ -33,6 +33,8 @@ export function renderPageStyles(layout: PdfPageLayout, language: Language): Htm
       margin: 0;
     }
     body {
+      /* The page clips a border that lies on its edge. */
+      padding: 0 1px;
       color: ${colors.text};
       font-family: ${fontFamily};
       font-size: ${typography.caption.fontSize}px;
