@@ -14,14 +14,12 @@ interface ChartTooltipProps {
   value: string;
 }
 
-/** Opens on the side of `x` that has more room, so that it hides neither the mark nor itself. */
+/** Opens on the side of `x` that has more room, and extends over `x` only if its text needs to. */
 export function ChartTooltip({ x, chartWidth, title, value }: ChartTooltipProps) {
-  const frame =
-    x < chartWidth / 2
-      ? ({ left: x + spacing.md, right: 0, alignItems: 'flex-start' } as const)
-      : ({ left: 0, right: chartWidth - x + spacing.md, alignItems: 'flex-end' } as const);
+  const opensRight = x < chartWidth / 2;
   return (
-    <Frame style={frame}>
+    <Frame style={{ flexDirection: opensRight ? 'row' : 'row-reverse' }}>
+      <Spacer style={{ width: (opensRight ? x : chartWidth - x) + spacing.md }} />
       <Bubble>
         <BubbleText variant="secondary" weight="bold">
           {value}
@@ -49,6 +47,12 @@ export const CursorLine = styled.View`
 const Frame = styled.View`
   position: absolute;
   top: 0;
+  left: 0;
+  right: 0;
+`;
+
+const Spacer = styled.View`
+  flex-shrink: 1;
 `;
 
 const Bubble = styled.View`
