@@ -1,9 +1,10 @@
+import uuid from 'react-native-uuid';
+
 import type { Category } from './category';
 import type { CategoryEdit } from './categoryEdit';
 import { applyRenames, type ChoiceRename } from './choices';
 import { indexById } from './collections';
 import type { ChoiceEdit, Field, FieldOfType } from './field';
-import { createId } from './id';
 
 export type DropdownField = FieldOfType<'dropdown'>;
 
@@ -22,6 +23,17 @@ export function appendChoiceEdits(
   return { ...field, options: { ...field.options, choiceEdits } };
 }
 
+/** A hash, so that Merge does not replay an edit that both devices made. */
+function deriveEditId(field: DropdownField, content: Omit<ChoiceEdit, 'id'>): string {
+  const usedIds = indexById(field.options.choiceEdits ?? []);
+  const renames = content.renames.map(({ from, to }) => [from, to]).sort();
+  for (let attempt = 0; ; attempt++) {
+    const name = JSON.stringify([renames, [...content.removedChoices].sort(), attempt]);
+    const id = String(uuid.v5(name, field.id));
+    if (!usedIds.has(id)) return id;
+  }
+}
+
 function recordChoiceEdit(
   storedField: Field | undefined,
   field: Field,
@@ -31,9 +43,9 @@ function recordChoiceEdit(
   const removedChoices = storedField.options.choices
     .map(choice => applyRenames(choice, renames))
     .filter(choice => !field.options.choices.includes(choice));
-  return renames.length > 0 || removedChoices.length > 0
-    ? appendChoiceEdits(field, [{ id: createId(), renames, removedChoices }])
-    : field;
+  if (renames.length === 0 && removedChoices.length === 0) return field;
+  const content = { renames, removedChoices };
+  return appendChoiceEdits(field, [{ id: deriveEditId(field, content), ...content }]);
 }
 
 /** Returns the edited category, in which each dropdown lists the renames and removals of `edit`. */

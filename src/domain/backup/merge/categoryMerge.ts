@@ -14,6 +14,8 @@ export interface FieldMapper {
   getTargetId(sourceFieldId: string): string;
   /** Adds the field to the merged category if it is missing there. */
   mapFieldId(sourceFieldId: string): string;
+  /** Adds a copy of the field instead, for an item that holds other data under `getTargetId`. */
+  mapToCopyId(sourceFieldId: string): string;
   /** True if a source field maps to `targetFieldId`. */
   hasSource(targetFieldId: string): boolean;
   /** True if the merged category already has every source field, under the same id. */
@@ -69,6 +71,11 @@ export function createCategoryMerge(sides: Record<Side, readonly Category[]>): C
       getTargetId,
       mapFieldId: fieldId =>
         ensureField(targetCategoryId, getSourceField(fieldId), getTargetId(fieldId)),
+      mapToCopyId(fieldId) {
+        const field = getSourceField(fieldId);
+        const targetField = { ...field, id: getTargetId(fieldId) };
+        return ensureField(targetCategoryId, field, deriveFieldId(field, target, [targetField]));
+      },
       hasSource: targetFieldId => targetIds.has(targetFieldId),
       isIdentity: [...targetIdsBySourceId].every(
         ([sourceId, targetId]) => sourceId === targetId && targetFields.has(targetId),

@@ -28,7 +28,9 @@ export function uniteChoices(newer: DropdownField, older: DropdownField): Dropdo
     const key = getNameKey(choice);
     if (!choicesByKey.has(key)) choicesByKey.set(key, choice);
   }
-  const choices = [...choicesByKey.values()].slice(0, MAX_CHOICE_COUNT);
+  const unitedChoices = [...choicesByKey.values()].slice(0, MAX_CHOICE_COUNT);
+  // A dropdown needs a choice, also if the two sides together removed all of them.
+  const choices = unitedChoices.length > 0 ? unitedChoices : newer.options.choices;
   const field = appendChoiceEdits(newer, listMissingEdits(newer, older));
   return field === newer && choices.length === newer.options.choices.length
     ? newer

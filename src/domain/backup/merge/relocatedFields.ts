@@ -1,3 +1,4 @@
+import type { FieldType } from '../../field';
 import { type FieldValues, listValueParts, replaceValue } from '../../fieldValue';
 import { isEntryPropertyId } from '../../history/entryProperties';
 import type { ItemRecord } from '../../item';
@@ -7,6 +8,14 @@ import type { FieldMapper } from './categoryMerge';
 interface ItemVersion {
   item: ItemRecord;
   mapper: FieldMapper;
+}
+
+interface UsedField {
+  id: string;
+  type: FieldType;
+  targetId: string;
+  /** Identifies its change-log rows and initial values, which two versions share by inheritance. */
+  originKeys: Set<string>;
 }
 
 /** Returns the fields that hold a value, an entry's value or a change-log row of the item. */
@@ -19,14 +28,6 @@ function listUsedFieldIds({ values, entries, changes }: ItemRecord): string[] {
   return [...fieldIds].filter(fieldId => !isEntryPropertyId(fieldId));
 }
 
-/** Returns the fields that `version` uses, and whose counterpart `otherVersion` does not use. */
-function listUnpairedFieldIds(version: ItemVersion, otherVersion: ItemVersion): string[] {
-  const otherIds = listUsedFieldIds(otherVersion.item).map(otherVersion.mapper.getTargetId);
-  return listUsedFieldIds(version.item).filter(
-    fieldId => !otherIds.includes(version.mapper.getTargetId(fieldId)),
-  );
-}
-
 /** Undoes the change log. The result is keyed by the id of the item or of an entry. */
 function getInitialValues(item: ItemRecord): Map<string, FieldValues> {
   const valuesByOwner = new Map([item, ...item.entries].map(({ id, values }) => [id, values]));
@@ -37,31 +38,52 @@ function getInitialValues(item: ItemRecord): Map<string, FieldValues> {
   return valuesByOwner;
 }
 
-/** Returns keys of a field's data that two versions share only if they inherited that data. */
-function listOriginKeys({ item, mapper }: ItemVersion, fieldId: string): string[] {
-  const changes = item.changes.filter(change => change.fieldId === fieldId);
-  const valueKeys = [...getInitialValues(item)].flatMap(([ownerId, values]) => {
-    const value = values[fieldId];
-    return value ? [JSON.stringify([ownerId, listValueParts(value)])] : [];
+function listUsedFields({ item, mapper }: ItemVersion): UsedField[] {
+  const initialValues = [...getInitialValues(item)];
+  return listUsedFieldIds(item).map(id => {
+    const changeIds = item.changes.filter(({ fieldId }) => fieldId === id).map(change => change.id);
+    const valueKeys = initialValues.flatMap(([ownerId, { [id]: value }]) =>
+      value ? [JSON.stringify([ownerId, listValueParts(value)])] : [],
+    );
+    const { type } = mapper.getSourceField(id);
+    const originKeys = new Set([...changeIds, ...valueKeys]);
+    return { id, type, targetId: mapper.getTargetId(id), originKeys };
   });
-  const { type } = mapper.getSourceField(fieldId);
-  return [...changes.map(change => change.id), ...valueKeys].map(key => `${type} ${key}`);
 }
 
-/** Returns the newer version's field id for each older field whose data it holds under that id. */
+function hasSameOrigin(first: UsedField, second: UsedField): boolean {
+  return (
+    first.type === second.type && [...first.originKeys].some(key => second.originKeys.has(key))
+  );
+}
+
+/** Leaves out each field whose data `otherFields` has under the same `targetId`. */
+function listUnpairedFields(fields: UsedField[], otherFields: UsedField[]): UsedField[] {
+  return fields.filter(
+    field =>
+      !otherFields.some(other => other.targetId === field.targetId && hasSameOrigin(field, other)),
+  );
+}
+
+/** True for most items of a merge, which then need no comparison of their data. */
+function isSameVersion(first: ItemRecord, second: ItemRecord): boolean {
+  const joinFieldIds = (item: ItemRecord) => listUsedFieldIds(item).sort().join();
+  return first.updatedAt === second.updatedAt && joinFieldIds(first) === joinFieldIds(second);
+}
+
+/** Maps the id of an older field to that of the newer field that holds its data instead. */
 function findRelocations(older: ItemVersion, newer: ItemVersion): Map<string, string> {
   const relocations = new Map<string, string>();
-  const candidateIds = new Set(listUnpairedFieldIds(newer, older));
-  if (candidateIds.size === 0) return relocations;
+  if (isSameVersion(older.item, newer.item)) return relocations;
 
-  for (const olderId of listUnpairedFieldIds(older, newer)) {
-    const originKeys = new Set(listOriginKeys(older, olderId));
-    const newerId = [...candidateIds].find(candidateId =>
-      listOriginKeys(newer, candidateId).some(key => originKeys.has(key)),
-    );
-    if (newerId !== undefined) {
-      relocations.set(olderId, newerId);
-      candidateIds.delete(newerId);
+  const olderFields = listUsedFields(older);
+  const newerFields = listUsedFields(newer);
+  const candidates = new Set(listUnpairedFields(newerFields, olderFields));
+  for (const field of listUnpairedFields(olderFields, newerFields)) {
+    const match = [...candidates].find(candidate => hasSameOrigin(field, candidate));
+    if (match) {
+      relocations.set(field.id, match.id);
+      candidates.delete(match);
     }
   }
   return relocations;
@@ -78,7 +100,10 @@ export function followRelocatedFields(older: ItemVersion, newer: ItemVersion): F
     ...older.mapper,
     mapFieldId(fieldId) {
       const newerId = relocations.get(fieldId);
-      return newerId ? newer.mapper.mapFieldId(newerId) : older.mapper.mapFieldId(fieldId);
+      if (newerId) return newer.mapper.mapFieldId(newerId);
+      return targetIds.includes(older.mapper.getTargetId(fieldId))
+        ? older.mapper.mapToCopyId(fieldId)
+        : older.mapper.mapFieldId(fieldId);
     },
     hasSource: targetId => targetIds.includes(targetId) || older.mapper.hasSource(targetId),
   };

@@ -117,6 +117,22 @@ describe.each([
     expect(await listRooms(await mergeDevices())).toEqual(['Hall', 'Shed']);
   });
 
+  it('leaves a choice if each device removed the other’s last one', async () => {
+    await setRooms(earlierDevice, ['Hall']);
+    await setRooms(laterDevice, ['Attic']);
+
+    expect(await listRooms(await mergeDevices())).toEqual(['Attic']);
+  });
+
+  it('does not repeat a swap that both devices made', async () => {
+    await saveCategory(earlierDevice, buildChoiceRenames(things, 'Room', ...SWAP));
+    await renameRooms(...SWAP);
+
+    const device = await mergeDevices();
+
+    expect((await readLabeledItem(device, lampId)).values.Room.text).toBe('Attic');
+  });
+
   it('does not repeat a swap in a second merge', async () => {
     await renameRooms(...SWAP);
     const expectedData = await readStoredData(await mergeDevices());

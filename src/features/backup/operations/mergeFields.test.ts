@@ -86,6 +86,25 @@ describe('an item that was moved with Price mapped to Cost', () => {
   });
 });
 
+it('holds each amount once after a move onto the label of another field', async () => {
+  const buildAmountFields = labels => labels.map(label => buildField(label, 'amount'));
+  const [price, paid] = buildAmountFields(['Price', 'Paid']);
+  const [listPrice, newPrice] = buildAmountFields(['List price', 'Price']);
+  const source = await insertCategory(laterDevice, 'Wishlist', [price, paid]);
+  const target = await insertCategory(laterDevice, 'Owned', [listPrice, newPrice]);
+  const item = await insertItem(laterDevice, source, { Title: 'TV', Price: 600, Paid: 500 });
+  const earlierDevice = await cloneEarlierDevice(laterDevice);
+  const overrides = { [price.id]: listPrice.id, [paid.id]: newPrice.id };
+  await moveItems(laterDevice, { itemIds: [item.id], targetCategoryId: target.id, overrides });
+
+  await mergeDevice(earlierDevice, laterDevice);
+
+  expect((await readLabeledItem(laterDevice, item.id)).values).toEqual({
+    'List price': buildAmount(600),
+    Price: buildAmount(500),
+  });
+});
+
 it('adds one field for the same move on both devices', async () => {
   const source = await insertCategory(laterDevice, 'Purchases', [buildField('Price', 'amount')]);
   const target = await insertCategory(laterDevice, 'Coffee');
