@@ -27,6 +27,9 @@ test('a dragged category keeps its position after a reload', async ({ page }) =>
 
   await dragRow(page, 'Purchases', 'Books');
   await expect(firstHandle).toHaveAccessibleName('Reorder Belongings');
+  // The list shows the new order before it is stored. Search's chips show it only afterwards.
+  await page.getByRole('tab', { name: 'Search' }).click();
+  await expect(page.getByRole('radio').nth(1)).toHaveAccessibleName('Belongings');
   await page.reload();
   await page.getByRole('tab', { name: 'Categories' }).click();
 
