@@ -14,7 +14,7 @@ export function hasOtherType(target: Category, fieldId: string, field: Field): b
 export function deriveFieldId(
   field: Field,
   target: Category,
-  reservedFields: readonly Field[] = [],
+  reservedFields: readonly Pick<Field, 'id'>[] = [],
 ): string {
   for (let attempt = 0; ; attempt++) {
     const fieldId = String(uuid.v5(`${field.id} ${field.type} ${attempt}`, target.id));

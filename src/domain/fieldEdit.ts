@@ -1,4 +1,4 @@
-import { appendRename, type ChoiceRename, validateChoice } from './choices';
+import { appendRename, applyRenames, type ChoiceRename, validateChoice } from './choices';
 import {
   canBeRepeatable,
   canBeRequired,
@@ -66,7 +66,7 @@ export function setChoices(edit: FieldEdit, choices: string[]): FieldEdit {
 }
 
 export function renameChoice(edit: FieldEdit, rename: ChoiceRename): FieldEdit {
-  const choices = getChoices(edit.field).map(text => (text === rename.from ? rename.to : text));
+  const choices = getChoices(edit.field).map(text => applyRenames(text, [rename]));
   return { ...setChoices(edit, choices), choiceRenames: appendRename(edit.choiceRenames, rename) };
 }
 

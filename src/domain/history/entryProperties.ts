@@ -1,6 +1,6 @@
 import { createField } from '../category';
 import { type Field, getDefaultConfiguration } from '../field';
-import { type FieldValues, replaceValue } from '../fieldValue';
+import { type FieldValue, type FieldValues, replaceValue } from '../fieldValue';
 import type { EntryContent } from './entryContent';
 
 /** The change log treats an entry's date and note as fields with these ids. */
@@ -21,12 +21,20 @@ export function createEntryNoteField(label: string): Field {
   return { ...createField(label, getDefaultConfiguration('text'), 0), id: 'entryNote' };
 }
 
+export function toNoteValue(note: string): FieldValue | null {
+  return note === '' ? null : { type: 'text', text: note };
+}
+
+export function fromNoteValue(value: FieldValue | undefined): string {
+  return value?.type === 'text' ? value.text : '';
+}
+
 /** Returns the entry's values, with its date and note among them. */
 export function toLoggedValues({ day, values, note }: EntryContent): FieldValues {
   return replaceValue(
     { ...values, entryDate: { type: 'date', day } },
     'entryNote',
-    note === '' ? null : { type: 'text', text: note },
+    toNoteValue(note),
   );
 }
 
@@ -34,5 +42,5 @@ export function fromLoggedValues({ entryDate, entryNote, ...values }: FieldValue
   if (entryDate?.type !== 'date') {
     throw new Error(`entryDate must be a date value, but its type is ${entryDate?.type}`);
   }
-  return { day: entryDate.day, values, note: entryNote?.type === 'text' ? entryNote.text : '' };
+  return { day: entryDate.day, values, note: fromNoteValue(entryNote) };
 }

@@ -73,8 +73,8 @@ export function createCategoryMerge(sides: Record<Side, readonly Category[]>): C
         ensureField(targetCategoryId, getSourceField(fieldId), getTargetId(fieldId)),
       mapToCopyId(fieldId) {
         const field = getSourceField(fieldId);
-        const targetField = { ...field, id: getTargetId(fieldId) };
-        return ensureField(targetCategoryId, field, deriveFieldId(field, target, [targetField]));
+        const copyId = deriveFieldId(field, target, [{ id: getTargetId(fieldId) }]);
+        return ensureField(targetCategoryId, field, copyId);
       },
       hasSource: targetFieldId => targetIds.has(targetFieldId),
       isIdentity: [...targetIdsBySourceId].every(

@@ -11,7 +11,11 @@ import {
   pickValues,
   validateEntryValue,
 } from '../../../domain/history/entryContent';
-import { createEntryNoteField } from '../../../domain/history/entryProperties';
+import {
+  createEntryNoteField,
+  fromNoteValue,
+  toNoteValue,
+} from '../../../domain/history/entryProperties';
 import type { ItemDetail, RepeatEntry } from '../../../domain/item';
 import { validateItemValue } from '../../../domain/validateValue';
 import { useToday } from '../../../store/useToday';
@@ -24,7 +28,7 @@ export function useEntryForm(item: ItemDetail, category: Category, entry?: Repea
   const [initialDay] = useState(entry?.day ?? today);
   const [day, setDay] = useState(initialDay);
   // As a text field, the note has the same length limit and inline error as any other text.
-  const [noteField] = useState(() => createEntryNoteField(t('history.editor.note')));
+  const noteField = createEntryNoteField(t('history.editor.note'));
 
   const entryValues = entry?.values ?? {};
   const valueFields = listEntryFields(category, entryValues);
@@ -42,21 +46,20 @@ export function useEntryForm(item: ItemDetail, category: Category, entry?: Repea
     values: replaceValue(
       { ...entryValues, ...alertValues },
       noteField.id,
-      entry?.note ? { type: 'text', text: entry.note } : null,
+      toNoteValue(entry?.note ?? ''),
     ),
     initialDrafts: createAmountDrafts(item.currentValues, entryValues),
     validate: validateField,
   });
 
   function buildSaveInput(values: FieldValues): SaveEntryInput {
-    const noteValue = values[noteField.id];
     const alertDateEdit = { baseValues: alertValues, values: pickValues(values, alertFields) };
     return {
       itemId: item.id,
       entryId: entry?.id,
       day,
       values: pickValues(values, valueFields),
-      note: noteValue?.type === 'text' ? noteValue.text : '',
+      note: fromNoteValue(values[noteField.id]),
       alertDateEdit: alertFields.length > 0 ? alertDateEdit : undefined,
     };
   }

@@ -7,7 +7,7 @@ import { Row } from '../../../components/lists/Row';
 import { ScrollScreen } from '../../../components/screens/Screen';
 import { Sheet } from '../../../components/screens/Sheet';
 import { useSheet } from '../../../components/screens/useSheet';
-import type { DayRange } from '../../../domain/statistics/dayRange';
+import { areRangesEqual, type DayRange } from '../../../domain/statistics/dayRange';
 import {
   findRangeProblem,
   getPresetRange,
@@ -64,7 +64,7 @@ export function RangeSheet({ initialRange, onSelect, onClose }: RangeSheetProps)
               <Row
                 key={preset}
                 title={t(`statistics.range.presets.${preset}`)}
-                hasCheckmark={range.start === start && range.end === end}
+                hasCheckmark={areRangesEqual(range, { start, end })}
                 onPress={() => selectRange(range)}
               />
             );
